@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Records `error` without coordinates, phone numbers or tokens. */
+  reportError(error: unknown): void;
+}
