@@ -1,0 +1,2 @@
+export const EMERGENCY_DISCLAIMER =
+  'Waylight is not an emergency service. In an emergency, call your local emergency number.';
