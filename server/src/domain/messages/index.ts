@@ -1,0 +1,3 @@
+export type { MessageContent } from './message-content.ts';
+export { type RenderedMessage, renderMessage } from './render-message.ts';
+export { REPLY_TEXTS, renderSignInCode } from './wording.ts';
