@@ -1,0 +1,28 @@
+export const PLACE_CATEGORIES = [
+  'address',
+  'street',
+  'locality',
+  'coordinates',
+  'station',
+  'busStop',
+  'airport',
+  'parking',
+  'fuel',
+  'park',
+  'beach',
+  'nature',
+  'restaurant',
+  'cafe',
+  'nightlife',
+  'shop',
+  'lodging',
+  'health',
+  'police',
+  'education',
+  'worship',
+  'culture',
+  'sport',
+  'other',
+] as const;
+
+export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];

@@ -1,0 +1,126 @@
+import { existsSync } from 'node:fs';
+import polyline from '@mapbox/polyline';
+import { Actor, type Query } from '@valhallajs/valhallajs';
+import type { ServerContext } from '../../context.ts';
+import { estimateWithoutRoute, type PlannedRoute } from '../../domain/index.ts';
+import { isInsideBounds } from '../../region-import/osm/geometry.ts';
+import { expandBounds } from '../places/expand-bounds.ts';
+import { getRegionDirectory } from '../regions/region-directory.ts';
+import { findActiveRegion } from '../regions/region.repository.ts';
+import type { Region } from '../regions/region.types.ts';
+import type { RoutePlanner, RouteRequest } from './route-planner.ts';
+import { getExpectedDurationS, TRAVEL_PROFILES } from './travel-profile.ts';
+import {
+  createValhallaConfig,
+  getGraphDirectory,
+  ROAD_SEARCH_RADIUS_M,
+} from './valhalla-config.ts';
+
+const SHAPE_PRECISION = 6;
+
+/** Too far apart, in unconnected regions, no road nearby, an unreachable location, and no path. */
+const NO_ROUTE_ERROR_CODES = new Set<unknown>([154, 170, 171, 441, 442]);
+
+interface ValhallaTrip {
+  legs: [{ shape: string }];
+  /** `length` is in kilometres and `time` in seconds. */
+  summary: { length: number; time: number };
+}
+
+// Entries are never removed. The binding identifies an Actor by its memory address, so one that is
+// allocated where a collected Actor was would keep routing on the replaced graph.
+const actorsByRegionDirectory = new Map<string, Actor>();
+
+function findActor(regionDirectory: string): Actor | undefined {
+  if (
+    !actorsByRegionDirectory.has(regionDirectory) &&
+    existsSync(getGraphDirectory(regionDirectory))
+  ) {
+    actorsByRegionDirectory.set(
+      regionDirectory,
+      new Actor(createValhallaConfig(regionDirectory)),
+    );
+  }
+  return actorsByRegionDirectory.get(regionDirectory);
+}
+
+/** Outside its bounds an extract has only fragments of the road network. */
+function coversRequest(
+  region: Region,
+  { origin, destination }: RouteRequest,
+): boolean {
+  const bounds = expandBounds(region.bounds, ROAD_SEARCH_RADIUS_M);
+  return [origin, destination].every(({ lat, lng }) =>
+    isInsideBounds([lng, lat], bounds),
+  );
+}
+
+export function buildValhallaQuery({
+  mode,
+  origin,
+  destination,
+}: RouteRequest): Query {
+  return {
+    costing: TRAVEL_PROFILES[mode].costing,
+    locations: [origin, destination].map(({ lat, lng }) => ({ lat, lon: lng })),
+    directions_type: 'none',
+  };
+}
+
+async function findRoute(
+  actor: Actor,
+  request: RouteRequest,
+): Promise<PlannedRoute | undefined> {
+  try {
+    const trip: ValhallaTrip = (await actor.route(buildValhallaQuery(request)))
+      .trip;
+    return {
+      routeGeometry: polyline
+        .decode(trip.legs[0].shape, SHAPE_PRECISION)
+        .map(([lat, lng]) => ({ lat, lng })),
+      distanceM: Math.round(trip.summary.length * 1000),
+      durationS: getExpectedDurationS(request.mode, trip.summary.time),
+    };
+  } catch (error) {
+    if (NO_ROUTE_ERROR_CODES.has((error as { code?: unknown }).code)) {
+      return undefined;
+    }
+    throw error;
+  }
+}
+
+/** Reads the active region for each request, so a new import takes effect without a restart. */
+export function createValhallaRoutePlanner({
+  config,
+  database,
+  logger,
+}: ServerContext): RoutePlanner {
+  async function findRouteInRegion(
+    request: RouteRequest,
+  ): Promise<PlannedRoute | undefined> {
+    const region = await findActiveRegion(database);
+    if (!region || !coversRequest(region, request)) {
+      return undefined;
+    }
+    const actor = findActor(
+      getRegionDirectory(config.DATA_DIRECTORY, region.id),
+    );
+    if (!actor) {
+      logger.error(
+        { regionId: region.id },
+        'DATA_DIRECTORY has no routing graph for the active region',
+      );
+      return undefined;
+    }
+    return findRoute(actor, request);
+  }
+
+  return {
+    async planRoute(request) {
+      return (
+        (await findRouteInRegion(request)) ??
+        estimateWithoutRoute(request.mode, request.origin, request.destination)
+      );
+    },
+  };
+}

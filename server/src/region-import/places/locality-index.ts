@@ -1,0 +1,72 @@
+import Flatbush from 'flatbush';
+import { getDistanceM, type LatLng } from '../../domain/index.ts';
+import { getBoundsAround } from '../../modules/places/expand-bounds.ts';
+import { getRepresentativePosition } from '../osm/geometry.ts';
+import type { OsmFeature } from '../osm/osm.types.ts';
+import { readTagText } from './feature-names.ts';
+
+type RadiusByPlaceTag = Partial<Record<string, number>>;
+
+// Most localities are mapped as a point, so each kind is given a typical radius.
+const DISTRICT_RADII_M: RadiusByPlaceTag = {
+  village: 2000,
+  suburb: 2000,
+  quarter: 1000,
+  neighbourhood: 600,
+  hamlet: 600,
+};
+const TOWN_RADII_M: RadiusByPlaceTag = { city: 15_000, town: 5000 };
+
+type FindLocalityName = (location: LatLng) => string | undefined;
+
+export interface LocalityIndex {
+  findDistrict: FindLocalityName;
+  findTown: FindLocalityName;
+}
+
+function indexLocalities(
+  features: OsmFeature[],
+  radiiM: RadiusByPlaceTag,
+): FindLocalityName {
+  const localities = features.flatMap(({ tags, geometry }) => {
+    const radiusM = radiiM[tags.place ?? ''];
+    if (!radiusM || !tags.name) {
+      return [];
+    }
+    const [lng, lat] = getRepresentativePosition(geometry);
+    return { name: readTagText(tags, 'name'), lat, lng, radiusM };
+  });
+  if (localities.length === 0) {
+    return () => undefined;
+  }
+  const spatialIndex = new Flatbush(localities.length);
+  for (const locality of localities) {
+    const { west, south, east, north } = getBoundsAround(
+      locality,
+      locality.radiusM,
+    );
+    spatialIndex.add(west, south, east, north);
+  }
+  spatialIndex.finish();
+
+  return location => {
+    const [nearest] = spatialIndex
+      .search(location.lng, location.lat, location.lng, location.lat)
+      .map(index => localities[index]!)
+      .map(locality => ({
+        name: locality.name,
+        relativeDistance: getDistanceM(location, locality) / locality.radiusM,
+      }))
+      .sort(
+        (first, second) => first.relativeDistance - second.relativeDistance,
+      );
+    return nearest?.name;
+  };
+}
+
+export function createLocalityIndex(features: OsmFeature[]): LocalityIndex {
+  return {
+    findDistrict: indexLocalities(features, DISTRICT_RADII_M),
+    findTown: indexLocalities(features, TOWN_RADII_M),
+  };
+}
