@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/use-announcement.hook';
+import { radii, spacing, useTheme, type Tone } from '../theme';
+import { AppText } from './app-text.component';
+import { Icon, type IconName } from './icon.component';
+import { Touchable } from './touchable.component';
+
+interface BannerProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  action,
+}: BannerProps): ReactElement {
+  const backgroundColor = useTheme().colors[`${tone}Tint`];
+  const color = `${tone}Text` as const;
+  const isAlert = tone === 'warning' || tone === 'danger';
+  useAnnouncement(isAlert ? title : undefined);
+  return (
+    <View style={[styles.banner, { backgroundColor }]}>
+      <Icon name={icon} color={color} />
+      <View style={styles.content}>
+        <View
+          accessible
+          role={isAlert ? 'alert' : undefined}
+          style={styles.text}
+        >
+          <AppText variant="label" color={color}>
+            {title}
+          </AppText>
+          {message ? (
+            <AppText variant="caption" color="textSecondary">
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            onPress={() => action.onPress()}
+            style={styles.action}
+          >
+            <AppText variant="label" color={color} style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+            <Icon name="arrow-forward" size={16} color={color} />
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+  },
+  content: { flex: 1 },
+  text: { gap: spacing.xxs },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
+  actionLabel: { flexShrink: 1 },
+});

@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../hooks/use-is-narrow.hook';
+import { spacing, type ColorName } from '../theme';
+import { AppText } from './app-text.component';
+import { Icon } from './icon.component';
+import { Touchable, type TouchableProps } from './touchable.component';
+
+interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'disabled' | 'style'
+> {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** Stands beside the text, or below it when the row is narrow. */
+  badge?: ReactNode;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  badge,
+  trailing,
+  hasChevron,
+  onPress,
+  disabled,
+  style,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const isNarrow = useIsNarrow();
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="headline" color={titleColor}>
+          {title}
+        </AppText>
+        {typeof subtitle === 'string' ? (
+          <AppText variant="caption" color="textMuted">
+            {subtitle}
+          </AppText>
+        ) : (
+          subtitle
+        )}
+        {isNarrow && badge ? (
+          <View style={styles.badgeBelow}>{badge}</View>
+        ) : null}
+      </View>
+      {!isNarrow && badge}
+      {trailing}
+      {hasChevron && (
+        <Icon name="chevron-forward" size={18} color="textMuted" />
+      )}
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.row, style]}
+      {...accessibilityProps}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={[styles.row, style]} {...accessibilityProps}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: spacing.xxs },
+  badgeBelow: { alignItems: 'flex-start', marginTop: spacing.xs },
+});
