@@ -1,0 +1,40 @@
+import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import { Type } from 'typebox';
+import { sharedRouteSchema, shareStateSchema } from './share-link.schema.ts';
+import type { ShareLinkService } from './share-link.service.ts';
+
+export const shareLinkRoutes: FastifyPluginAsyncTypebox<{
+  shareLinkService: ShareLinkService;
+}> = async (app, { shareLinkService }) => {
+  app.get(
+    '/t/:token/state',
+    {
+      schema: {
+        operationId: 'getShareState',
+        summary: 'Get what the live page shows',
+        params: Type.Object({ token: Type.String() }),
+        response: { 200: shareStateSchema },
+      },
+      // The default serializer would validate every reply to select a member of the union.
+      serializerCompiler: () => JSON.stringify,
+    },
+    request => shareLinkService.getState(request.params.token),
+  );
+
+  app.get(
+    '/t/:token/routes/:routeVersion',
+    {
+      schema: {
+        operationId: 'getSharedRoute',
+        summary: 'Get the current route of an open journey',
+        params: Type.Object({
+          token: Type.String(),
+          routeVersion: Type.Integer(),
+        }),
+        response: { 200: sharedRouteSchema },
+      },
+    },
+    ({ params }) =>
+      shareLinkService.getRoute(params.token, params.routeVersion),
+  );
+};
