@@ -76,6 +76,7 @@ export async function insertJourney(
     );
 }
 
+/** `FOR UPDATE` in id order, since delivery reports take `FOR KEY SHARE` in that order. */
 export function lockJourneys(
   transaction: Database,
   filter: JourneyFilter,
@@ -91,7 +92,8 @@ export function lockJourneys(
       'phoneE164 as travellerPhoneE164',
       'selfieDefault',
     ])
-    .forNoKeyUpdate('journeys')
+    .orderBy('journeys.id')
+    .forUpdate('journeys')
     .$if(skipLocked, query => query.skipLocked())
     .execute();
 }

@@ -15,6 +15,7 @@ import type {
   ArriveRequest,
   CheckInRequest,
 } from '../journey-request.schema.ts';
+import type { JourneyStatus } from '../journey.schema.ts';
 import { requestReroute, rerouteJourney } from '../plans/plan.service.ts';
 import { storePoints } from '../uploads/upload.service.ts';
 

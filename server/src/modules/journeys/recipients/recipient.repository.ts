@@ -2,7 +2,7 @@ import type { Database } from '../../../database/connection.ts';
 import type { Channel } from '../../../domain/index.ts';
 import { generateToken } from '../../../tokens.ts';
 import type { TrustedPerson } from '../../trusted-people/trusted-person.schema.ts';
-import { filterSendingJourneys } from '../journey.repository.ts';
+import { filterSendingJourneys, lockJourneys } from '../journey.repository.ts';
 
 /** A subquery for the `JourneyRecipient[]` of the enclosing query's `journeys` row. */
 export const RECIPIENTS_SQL = `(
@@ -68,18 +68,15 @@ export async function lockSendingJourneys(
   transaction: Database,
   trustedPersonId: string,
 ): Promise<void> {
-  await transaction
-    .selectFrom('journeys')
-    .where(filterSendingJourneys)
-    .innerJoin(
-      'journeyRecipients',
-      'journeyRecipients.journeyId',
-      'journeys.id',
-    )
-    .select('journeys.id')
-    .where('trustedPersonId', '=', trustedPersonId)
-    .forNoKeyUpdate('journeys')
-    .execute();
+  const journeyIds = transaction
+    .selectFrom('journeyRecipients')
+    .select('journeyId')
+    .where('trustedPersonId', '=', trustedPersonId);
+  await lockJourneys(transaction, builder =>
+    builder('journeys.id', 'in', journeyIds).and(
+      filterSendingJourneys(builder),
+    ),
+  );
 }
 
 /** Returns the ids of the recipients that it marked. */

@@ -19,7 +19,5 @@ export async function revokeRecipients(
     trustedPersonId,
     now,
   );
-  if (recipientIds.length > 0) {
-    await cancelQueuedMessages(transaction, recipientIds);
-  }
+  await cancelQueuedMessages(transaction, recipientIds);
 }
