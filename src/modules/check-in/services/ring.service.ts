@@ -1,0 +1,66 @@
+import type { CheckInReason } from '../../../core/domain';
+import type { CheckInRing } from '../../../core/interfaces/check-in-notifier.interface';
+import type { RootState } from '../../../store';
+import { createStableSelector } from '../../../store/stable-selector';
+import type { JourneyContext } from '../../journey/services/journey-context';
+import {
+  createStateEffect,
+  type StateEffect,
+} from '../../journey/services/state-effect.service';
+import { selectRingingCheckIn } from '../store/check-in.selector';
+
+export const TEST_RING_SEQUENCE_NUMBER = 0;
+
+const REASON_TEXTS: Record<CheckInReason, string> = {
+  stop: "You haven't moved for a while.",
+  offRoute: "You've left your route.",
+  overdue: "You're later than expected.",
+};
+
+type Ring = Omit<CheckInRing, 'timeoutMs'> & { deadlineAtMs: number };
+
+/** A real check-in takes precedence over the test ring. */
+const selectRing = createStableSelector(
+  [selectRingingCheckIn, ({ testRing }: RootState) => testRing.deadlineAtMs],
+  (checkIn, testDeadlineAtMs): Ring | null => {
+    if (checkIn) {
+      const { sequenceNumber, reason, deadlineAtMs } = checkIn;
+      return {
+        sequenceNumber,
+        deadlineAtMs,
+        title: 'Are you OK?',
+        body: `${REASON_TEXTS[reason]} If you don't answer, we'll alert your people.`,
+      };
+    }
+    if (testDeadlineAtMs === null) {
+      return null;
+    }
+    return {
+      sequenceNumber: TEST_RING_SEQUENCE_NUMBER,
+      deadlineAtMs: testDeadlineAtMs,
+      title: 'This is a test',
+      body: 'A check-in sounds like this. Nobody will be alerted.',
+    };
+  },
+);
+
+/** Keyed by the sequence number, so a check-in that both sides open rings once. */
+export function createRingEffect(context: JourneyContext): StateEffect {
+  const { store, serverClock, adapters } = context;
+  return createStateEffect(
+    context,
+    state => selectRing(state)?.sequenceNumber ?? null,
+    async () => {
+      const ring = selectRing(store.getState());
+      if (!ring) {
+        return adapters.checkInNotifier.stopRing();
+      }
+      const { deadlineAtMs, ...content } = ring;
+      // The notification library rejects a timeout of 0.
+      return adapters.checkInNotifier.startRing({
+        ...content,
+        timeoutMs: Math.max(1, deadlineAtMs - serverClock.getTimeMs()),
+      });
+    },
+  );
+}

@@ -1,0 +1,129 @@
+import type { AlertCause } from '../../../core/domain';
+import type { NotificationContent } from '../../../core/interfaces/check-in-notifier.interface';
+import type { RootState } from '../../../store';
+import { createStableSelector } from '../../../store/stable-selector';
+import { selectIsSessionExpired } from '../../auth/store/session.selector';
+import {
+  type AlertView,
+  type ArrivalView,
+  selectAlert,
+  selectArrival,
+} from './delivery.selector';
+import { selectIsOpenOnServer, selectJourneyRecord } from './journey.selector';
+import { selectIsAtDestinationDuringAlert } from './progress.selector';
+
+const UPDATES = {
+  alertDelayed: {
+    title: 'Alert not sent yet',
+    body: 'We keep trying. Open Waylight to text or call your people.',
+  },
+  alertRejected: {
+    title: 'Your alert was not sent',
+    body: 'Open Waylight to text or call your people.',
+  },
+  alertFromOtherDevice: {
+    title: 'Your people were alerted',
+    body: "If you're safe, open Waylight and tell them.",
+  },
+  checkInMissed: {
+    title: 'Your people were alerted',
+    body: "You missed a check-in. If you're safe, open Waylight and tell them.",
+  },
+  signalLost: {
+    title: 'Your people were alerted',
+    body: "We lost your signal. If you're safe, open Waylight and tell them.",
+  },
+  atDestination: {
+    title: 'Have you arrived?',
+    body: "Your people still think you may need help. Open Waylight and tell them you're safe.",
+  },
+  arrivalDelayed: {
+    title: 'Arrival not sent yet',
+    body: "Your people don't know you've arrived. Open Waylight to text them.",
+  },
+  arrived: { title: "You've arrived", body: 'Location sharing has stopped.' },
+  selfieOffered: {
+    title: "You've arrived",
+    body: 'Location sharing has stopped. Open Waylight to add a selfie.',
+  },
+  sessionExpired: {
+    title: 'Sign in again',
+    body: "Your people can't see your journey until you do.",
+  },
+} satisfies Record<string, NotificationContent>;
+
+type UpdateName = keyof typeof UPDATES;
+
+const CAUSE_UPDATES: Record<AlertCause, UpdateName> = {
+  manual: 'alertFromOtherDevice',
+  help: 'alertFromOtherDevice',
+  stop: 'checkInMissed',
+  offRoute: 'checkInMissed',
+  overdue: 'checkInMissed',
+  noSignal: 'signalLost',
+};
+
+interface JourneyUpdate {
+  /** Identifies the occasion, so that it is notified once, also across restarts. */
+  key: string;
+  content: NotificationContent;
+}
+
+function getAlertUpdateName(
+  state: RootState,
+  { cause, delivery, occurredAt }: AlertView,
+): UpdateName | null {
+  switch (delivery) {
+    case 'sending':
+      return null;
+    case 'delayed':
+      return 'alertDelayed';
+    case 'rejected':
+      return 'alertRejected';
+    case 'sent':
+      // A traveller who asked for help may be hiding, so their own alert makes no sound.
+      if (occurredAt === selectJourneyRecord(state)?.ownAlertAt) {
+        return null;
+      }
+      return selectIsAtDestinationDuringAlert(state)
+        ? 'atDestination'
+        : CAUSE_UPDATES[cause];
+  }
+}
+
+function getArrivalUpdateName(
+  { sync, session }: RootState,
+  { delivery, isAutomatic }: ArrivalView,
+): UpdateName | null {
+  if (delivery !== 'sent') {
+    // Tracking has stopped, so in the background no later event would mark it as delayed.
+    return sync.isRetrying ? 'arrivalDelayed' : null;
+  }
+  if (!isAutomatic) {
+    return null;
+  }
+  return session.user?.selfieDefault ? 'selfieOffered' : 'arrived';
+}
+
+function selectUpdateName(state: RootState): UpdateName | null {
+  const alert = selectAlert(state);
+  const arrival = selectArrival(state);
+  const isSyncSuspended =
+    selectIsSessionExpired(state) && selectIsOpenOnServer(state);
+  return (
+    (alert && getAlertUpdateName(state, alert)) ??
+    (arrival && getArrivalUpdateName(state, arrival)) ??
+    (isSyncSuspended ? 'sessionExpired' : null)
+  );
+}
+
+/** The notification with sound that is due and has not been shown. */
+export const selectNewJourneyUpdate = createStableSelector(
+  [selectJourneyRecord, selectUpdateName, selectAlert, selectArrival],
+  (record, name, alert, arrival): JourneyUpdate | null => {
+    const key = `${name}:${(alert ?? arrival)?.occurredAt ?? ''}`;
+    return name && !record?.shownUpdateKeys.includes(key)
+      ? { key, content: UPDATES[name] }
+      : null;
+  },
+);

@@ -1,0 +1,40 @@
+import type { ArriveCommand, TravellerCommand } from '../../../core/domain';
+
+type PhoneCommand =
+  | Exclude<TravellerCommand, ArriveCommand>
+  | (ArriveCommand & { awaitSelfie: boolean });
+
+/** A command that the server has not confirmed. It gets its point when it is sent. */
+export type QueuedCommand = PhoneCommand & {
+  id: string;
+  /** Unconfirmed for long enough that the app offers the phone's own SMS. */
+  isDelayed: boolean;
+};
+
+export type CommandInput<Command = PhoneCommand> = Command extends unknown
+  ? Omit<Command, 'id' | 'occurredAt'>
+  : never;
+
+export function isAlertCommand(command: QueuedCommand): boolean {
+  return (
+    command.type === 'alert' ||
+    (command.type === 'checkIn' &&
+      (command.outcome === 'help' || command.outcome === 'missed'))
+  );
+}
+
+/** "I'm OK" or "I'm safe", after which the server may plan a new route. */
+export function isResumingCommand(command: QueuedCommand): boolean {
+  return (
+    command.type === 'resolve' ||
+    (command.type === 'checkIn' && command.outcome === 'ok')
+  );
+}
+
+export function isEndingCommand(command: QueuedCommand): boolean {
+  return command.type === 'arrive' || command.type === 'cancel';
+}
+
+export function isPendingCheckInCommand(command: QueuedCommand): boolean {
+  return command.type === 'checkIn' && command.outcome === 'pending';
+}

@@ -1,0 +1,131 @@
+import { ApiError } from '../../../core/api/api-error';
+import { selectUser } from '../../auth/store/session.selector';
+import type { JourneyContext } from '../../journey/services/journey-context';
+import {
+  selectIsOpenOnServer,
+  selectJourneyRecord,
+} from '../../journey/store/journey.selector';
+import { journeyNotFound } from '../../journey/store/journey.slice';
+import { isAlertCommand } from '../../journey/store/queued-command';
+import { syncStateChanged } from '../store/sync.slice';
+import { createBackoff } from './backoff.service';
+
+export interface SyncRequest {
+  /** A request that passes `signal` on is aborted by a new command and repeated after it. */
+  send(signal: AbortSignal): Promise<void>;
+  /** Drops the item after a 4xx reply. A request without it is retried. */
+  discard?(): Promise<void> | void;
+}
+
+export interface SyncQueue {
+  /** Sends one request at a time until none is due or one fails.  */
+  flushQueue(): Promise<void>;
+  skipBackoff(): void;
+}
+
+interface SyncQueueOptions {
+  getNextRequest(): SyncRequest | null;
+  afterRequest(): void;
+}
+
+export function createSyncQueue(
+  { adapters, store, saveState }: JourneyContext,
+  { getNextRequest, afterRequest }: SyncQueueOptions,
+): SyncQueue {
+  const backoff = createBackoff(adapters.clock);
+  let abortController: AbortController | null = null;
+  let latestCommandId: string | null = null;
+  let isFlushing = false;
+  let currentFlush = Promise.resolve();
+
+  /** A new command waits neither for the backoff nor for the timeout of an upload. */
+  function prioritizeNewCommand(): void {
+    const commandId = selectJourneyRecord(store.getState())?.commands.at(
+      -1,
+    )?.id;
+    if (commandId && commandId !== latestCommandId) {
+      latestCommandId = commandId;
+      backoff.resetDelay();
+      abortController?.abort();
+    }
+  }
+
+  function scheduleRetry(): void {
+    // The delay does not grow while an alert is unsent.
+    if (selectJourneyRecord(store.getState())?.commands.some(isAlertCommand)) {
+      backoff.resetDelay();
+    }
+    backoff.recordFailure();
+    store.dispatch(syncStateChanged({ isRetrying: true }));
+  }
+
+  async function handleFailure(
+    request: SyncRequest,
+    error: unknown,
+  ): Promise<void> {
+    if (!(error instanceof ApiError)) {
+      adapters.crashReporter.reportError(error);
+      scheduleRetry();
+    } else if (
+      error.isRetryable ||
+      error.statusCode === 401 ||
+      !request.discard
+    ) {
+      scheduleRetry();
+    } else {
+      await request.discard();
+      // The status poll of an ended journey that was then deleted loses nothing.
+      const rejectionMessage = selectIsOpenOnServer(store.getState())
+        ? error.message
+        : null;
+      store.dispatch(syncStateChanged({ rejectionMessage, isRetrying: false }));
+      if (error.code === 'notFound') {
+        store.dispatch(journeyNotFound());
+      }
+    }
+  }
+
+  async function sendRequest(request: SyncRequest): Promise<void> {
+    abortController = new AbortController();
+    const { signal } = abortController;
+    try {
+      await saveState();
+      await request.send(signal);
+      backoff.resetDelay();
+      store.dispatch(syncStateChanged({ isRetrying: false }));
+    } catch (error) {
+      if (error instanceof ApiError || !signal.aborted) {
+        await handleFailure(request, error);
+      }
+    }
+  }
+
+  function getDueRequest(): SyncRequest | null {
+    return selectUser(store.getState()) && backoff.canAttempt()
+      ? getNextRequest()
+      : null;
+  }
+
+  async function sendDueRequests(): Promise<void> {
+    isFlushing = true;
+    try {
+      for (let request = getDueRequest(); request; request = getDueRequest()) {
+        await sendRequest(request);
+        afterRequest();
+      }
+    } finally {
+      isFlushing = false;
+    }
+  }
+
+  return {
+    flushQueue() {
+      prioritizeNewCommand();
+      if (!isFlushing) {
+        currentFlush = sendDueRequests();
+      }
+      return currentFlush;
+    },
+    skipBackoff: backoff.resetDelay,
+  };
+}

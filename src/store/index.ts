@@ -1,0 +1,130 @@
+import {
+  combineReducers,
+  configureStore,
+  type Reducer,
+  type Store,
+  Tuple,
+} from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import type { Adapters } from '../core/interfaces/adapters.interface';
+import {
+  sessionSlice,
+  type SessionState,
+} from '../modules/auth/store/session.slice';
+import {
+  testRingSlice,
+  type TestRingState,
+} from '../modules/check-in/store/test-ring.slice';
+import {
+  journeySlice,
+  type JourneySliceState,
+} from '../modules/journey/store/journey.slice';
+import {
+  positionSlice,
+  type PositionState,
+} from '../modules/journey/store/position.slice';
+import {
+  routeSlice,
+  type RouteState,
+} from '../modules/journey/store/route.slice';
+import {
+  trackingSlice,
+  type TrackingState,
+} from '../modules/journey/store/tracking.slice';
+import {
+  serverClockSlice,
+  type ServerClockState,
+} from '../modules/sync/store/server-clock.slice';
+import { syncSlice, type SyncState } from '../modules/sync/store/sync.slice';
+import { createSerialExecutor } from './serial-executor';
+
+const STORAGE_VERSION = 1;
+
+export interface RootState {
+  session: SessionState;
+  serverClock: ServerClockState;
+  journey: JourneySliceState;
+  route: RouteState;
+  tracking: TrackingState;
+  position: PositionState;
+  sync: SyncState;
+  testRing: TestRingState;
+}
+
+export type AppStore = Store<RootState>;
+
+interface PersistentStore {
+  store: AppStore;
+  rehydration: Promise<void>;
+  /** Writes the changed slices at once. redux-persist alone would wait for a JS timer. */
+  saveState(): Promise<void>;
+}
+
+export function createPersistentStore({
+  keyValueStorage,
+  crashReporter,
+}: Adapters): PersistentStore {
+  const runSerially = createSerialExecutor();
+  const storage = {
+    getItem: (key: string) => keyValueStorage.getItem(key),
+    setItem: (key: string, value: string) =>
+      runSerially(() => keyValueStorage.setItem(key, value)),
+    removeItem: (key: string) =>
+      runSerially(() => keyValueStorage.removeItem(key)),
+  };
+
+  /** Each slice has its own key, so that a new point does not rewrite the route. */
+  function persistSlice<State>({
+    name,
+    reducer,
+  }: {
+    name: string;
+    reducer: Reducer<State>;
+  }): ReturnType<typeof persistReducer<State>> {
+    return persistReducer(
+      {
+        key: name,
+        version: STORAGE_VERSION,
+        storage,
+        // With a timeout, a slow read would replace the stored journey with an empty state.
+        timeout: 0,
+        writeFailHandler: error => crashReporter.reportError(error),
+      },
+      reducer,
+    );
+  }
+
+  const store = configureStore({
+    reducer: combineReducers({
+      session: persistSlice(sessionSlice),
+      serverClock: persistSlice(serverClockSlice),
+      journey: persistSlice(journeySlice),
+      route: persistSlice(routeSlice),
+      tracking: persistSlice(trackingSlice),
+      position: positionSlice.reducer,
+      sync: syncSlice.reducer,
+      testRing: testRingSlice.reducer,
+    }),
+    // There are no thunks, and the default checks would traverse the route on each fix.
+    middleware: () => new Tuple(),
+  });
+
+  let resolveRehydration: () => void;
+  const rehydration = new Promise<void>(
+    resolve => (resolveRehydration = resolve),
+  );
+  const persistor = persistStore(store, null, () => resolveRehydration());
+
+  let lastSave = { state: store.getState(), completion: Promise.resolve() };
+
+  function saveState(): Promise<void> {
+    // A flush is an action, which would notify every subscriber on each idle tick.
+    if (store.getState() !== lastSave.state) {
+      const completion = persistor.flush();
+      lastSave = { state: store.getState(), completion };
+    }
+    return lastSave.completion;
+  }
+
+  return { store, rehydration, saveState };
+}

@@ -1,0 +1,32 @@
+import type { Clock } from '../../src/core/interfaces/clock.interface';
+import { createListenerSet } from './listener-set';
+
+export const START_TIME_MS = Date.parse('2027-01-08T23:30:00Z');
+
+export interface FakeClock extends Clock {
+  /** Changes the time with no tick, as with suspended JS timers. */
+  setTimeMs(timeMs: number): void;
+  /** Models the end of the app's process. */
+  removeTickListeners(): void;
+  /** Advances the time, ticks once and waits for the listeners. */
+  advanceTime(durationMs: number): Promise<void>;
+}
+
+export function createFakeClock(initialTimeMs = START_TIME_MS): FakeClock {
+  let tickListeners = createListenerSet();
+  let currentTimeMs = initialTimeMs;
+  return {
+    getTimeMs: () => currentTimeMs,
+    onTick: listener => tickListeners.subscribe(listener),
+    removeTickListeners() {
+      tickListeners = createListenerSet();
+    },
+    setTimeMs(timeMs) {
+      currentTimeMs = timeMs;
+    },
+    async advanceTime(durationMs) {
+      currentTimeMs += durationMs;
+      await tickListeners.emitEvent();
+    },
+  };
+}
