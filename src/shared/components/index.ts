@@ -13,6 +13,7 @@ export * from './emergency-disclaimer.component';
 export * from './empty-state.component';
 export * from './error-state.component';
 export * from './field-message.component';
+export * from './form-exit-guard.component';
 export * from './form-field.component';
 export * from './icon-button.component';
 export * from './icon-circle.component';

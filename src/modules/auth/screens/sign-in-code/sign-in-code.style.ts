@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../../shared/theme';
+
+export const styles = StyleSheet.create({
+  field: { gap: spacing.md, paddingTop: spacing.sm },
+});

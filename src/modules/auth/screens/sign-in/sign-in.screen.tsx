@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SIGN_IN_CODE_LENGTH } from '../../../../core/domain';
+import {
+  AppText,
+  Banner,
+  Button,
+  FormField,
+  Icon,
+  Logo,
+  Screen,
+  ScreenHeading,
+} from '../../../../shared/components';
+import { phoneNumberRules } from '../../../../shared/utils/form-rules.util';
+import { styles } from './sign-in.style';
+import { useSignInViewModel } from './sign-in.view-model';
+
+const BENEFITS = [
+  {
+    icon: 'navigate-outline',
+    text: 'Location is shared only during a journey',
+  },
+  { icon: 'lock-closed-outline', text: 'We never read your address book' },
+  { icon: 'heart-outline', text: 'Free, with no ads' },
+] as const;
+
+export function SignInScreen(): ReactElement {
+  const { control, isSessionExpired, isSending, sendCode } =
+    useSignInViewModel();
+  return (
+    <Screen
+      contentStyle={styles.content}
+      footer={
+        <Button
+          label="Send code"
+          trailingIcon="arrow-forward"
+          isLoading={isSending}
+          onPress={sendCode}
+        />
+      }
+    >
+      <View style={styles.logo}>
+        <Logo size={64} />
+      </View>
+      <ScreenHeading
+        title={"Someone's with you all\u00A0the way there."}
+        message="Share a journey with people you trust. They don't need the app."
+      />
+      {isSessionExpired && (
+        <Banner
+          tone="warning"
+          icon="key"
+          title="You were signed out"
+          message="Sign in with the same number. Until then, nothing from this phone reaches your people."
+        />
+      )}
+      <FormField
+        control={control}
+        name="phoneNumber"
+        rules={phoneNumberRules}
+        label="Your phone number"
+        icon="call-outline"
+        placeholder="+ country code and number"
+        hint={`We'll text you a ${SIGN_IN_CODE_LENGTH}-digit code.`}
+        inputMode="tel"
+        autoComplete="tel"
+        onSubmitEditing={sendCode}
+      />
+      <View style={styles.benefits}>
+        {BENEFITS.map(({ icon, text }) => (
+          <View key={icon} style={styles.benefit}>
+            <Icon name={icon} color="primaryText" />
+            <AppText color="textSecondary" style={styles.benefitText}>
+              {text}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </Screen>
+  );
+}

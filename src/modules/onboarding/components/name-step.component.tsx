@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../shared/components';
+import { NameField } from '../../auth/components/name-field.component';
+import { useNameForm } from '../../auth/hooks/use-name-form.hook';
+import { StepLayout, type StepProps } from './step-layout.component';
+
+export function NameStep({ header, onDone }: StepProps): ReactElement {
+  const form = useNameForm(onDone);
+  return (
+    <StepLayout
+      header={header}
+      illustration="greeting"
+      title="What do your people call you?"
+      message="Every message we send them starts with this name."
+      hasTallContent
+      footer={
+        <Button
+          label="Continue"
+          isLoading={form.isSaving}
+          onPress={form.saveName}
+        />
+      }
+    >
+      <NameField form={form} />
+    </StepLayout>
+  );
+}

@@ -1,0 +1,102 @@
+import { screen } from '@testing-library/react-native';
+import { buildTrustedPerson } from '../../../../test/factories/user.factory';
+import {
+  buildErrorReply,
+  LOST_REPLY,
+} from '../../../../test/fakes/fake-server';
+import { pressButton, pressControl } from '../../../../test/render';
+import { openPeople } from './open-people';
+
+async function reopenTab() {
+  await pressControl('tab', 'Settings');
+  await pressControl('tab', 'People');
+}
+
+it('shows a skeleton while loading', async () => {
+  await openPeople(() => new Promise(() => {}));
+
+  expect(
+    screen.getByRole('progressbar', { name: 'Loading your people' }),
+  ).toBeOnTheScreen();
+});
+
+it('says "Add someone you trust" when the list is empty', async () => {
+  await openPeople([]);
+
+  expect(
+    await screen.findByRole('heading', { name: 'Add someone you trust' }),
+  ).toBeOnTheScreen();
+});
+
+it('lists the name, channel, masked number and status', async () => {
+  await openPeople([buildTrustedPerson({ phoneE164: '+447700900456' })]);
+
+  expect(await screen.findByRole('button', { name: /^Mum/ })).toHaveTextContent(
+    /Mum.*WhatsApp · \+44 •••• 0456.*Active/,
+  );
+});
+
+it('explains how an opted-out person returns', async () => {
+  await openPeople([buildTrustedPerson({ name: 'Alex', optedOut: true })]);
+
+  expect(
+    await screen.findByText(/Alex replied STOP. They can send START/),
+  ).toBeOnTheScreen();
+});
+
+it('shows a new opt-out when the tab is reopened', async () => {
+  const person = buildTrustedPerson();
+  await openPeople([person]);
+  await screen.findByText('Active');
+
+  person.optedOut = true;
+  await reopenTab();
+
+  expect(await screen.findByText('Opted out')).toBeOnTheScreen();
+});
+
+it('does not offer an eleventh person', async () => {
+  await openPeople(
+    Array.from({ length: 10 }, (_, index) =>
+      buildTrustedPerson({ name: `Friend ${index}` }),
+    ),
+  );
+
+  expect(
+    await screen.findByRole('button', { name: 'Your list is full' }),
+  ).toBeDisabled();
+});
+
+it('says when the phone is offline', async () => {
+  await openPeople(() => LOST_REPLY);
+
+  expect(
+    await screen.findByRole('heading', { name: "You're offline" }),
+  ).toBeOnTheScreen();
+});
+
+it('loads the list on Retry after a server error', async () => {
+  const { server } = await openPeople(() =>
+    buildErrorReply(500, 'internalError'),
+  );
+  await screen.findByText("Couldn't load your people");
+
+  server.setReply('GET /trusted-people', {
+    trustedPeople: [buildTrustedPerson()],
+  });
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Mum')).toBeOnTheScreen();
+});
+
+it('keeps the loaded list when a refresh fails', async () => {
+  const { server } = await openPeople([buildTrustedPerson()]);
+
+  server.isReachable = false;
+  await reopenTab();
+
+  expect(
+    await screen.findByText('This list may be out of date'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Mum')).toBeOnTheScreen();
+});
