@@ -1,0 +1,97 @@
+import type { ServerContext } from './context.ts';
+import {
+  type AuthService,
+  createAuthService,
+} from './modules/auth/auth.service.ts';
+import {
+  createHealthService,
+  type HealthService,
+} from './modules/health/health.service.ts';
+import {
+  createJourneyContext,
+  type JourneyContext,
+} from './modules/journeys/journey-context.ts';
+import type { MessageSender } from './modules/messaging/message-sender.ts';
+import {
+  createMessaging,
+  type Messaging,
+} from './modules/messaging/messaging.service.ts';
+import {
+  createMonitor,
+  type Monitor,
+} from './modules/monitor/monitor.service.ts';
+import type { PushGateway } from './modules/push/push-gateway.ts';
+import type { RoutePlanner } from './modules/routing/route-planner.ts';
+import {
+  createShareLinkService,
+  type ShareLinkService,
+} from './modules/share-links/share-link.service.ts';
+import {
+  createTrustedPersonService,
+  type TrustedPersonService,
+} from './modules/trusted-people/trusted-person.service.ts';
+import {
+  createUserService,
+  type UserService,
+} from './modules/users/user.service.ts';
+import type { Worker } from './worker.ts';
+
+/** What an entry point passes in: real in production, fake in development and tests. */
+export interface Gateways {
+  messageSender: MessageSender;
+  pushGateway: PushGateway;
+  routePlanner: RoutePlanner;
+}
+
+export interface Services extends Gateways {
+  context: ServerContext;
+  authService: AuthService;
+  healthService: HealthService;
+  journeyContext: JourneyContext;
+  messaging: Messaging;
+  monitor: Monitor;
+  shareLinkService: ShareLinkService;
+  trustedPersonService: TrustedPersonService;
+  userService: UserService;
+  /** In stop order: each may still hand work to the ones after it. */
+  workers: Pick<Worker, 'start' | 'stop'>[];
+}
+
+export function createServices(
+  context: ServerContext,
+  gateways: Gateways,
+): Services {
+  const { messageSender, pushGateway, routePlanner } = gateways;
+  const messaging = createMessaging(context, messageSender);
+  const { dispatcher } = messaging;
+  const journeyContext = createJourneyContext(context, {
+    routePlanner,
+    pushGateway,
+    dispatcher,
+  });
+  const monitor = createMonitor(journeyContext);
+
+  return {
+    ...gateways,
+    context,
+    authService: createAuthService(context, messaging),
+    healthService: createHealthService(context.pool, { monitor, dispatcher }),
+    journeyContext,
+    messaging,
+    monitor,
+    shareLinkService: createShareLinkService(context),
+    trustedPersonService: createTrustedPersonService(context),
+    userService: createUserService(context),
+    workers: [monitor, dispatcher, pushGateway],
+  };
+}
+
+export function startWorkers({ workers }: Services): void {
+  workers.forEach(worker => worker.start());
+}
+
+export async function stopWorkers({ workers }: Services): Promise<void> {
+  for (const worker of workers) {
+    await worker.stop();
+  }
+}
