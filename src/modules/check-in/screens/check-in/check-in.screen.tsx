@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { AppText, Banner, Button } from '../../../../shared/components';
+import { useAnnouncement } from '../../../../shared/hooks/use-announcement.hook';
+import { CheckInLayout } from '../../components/check-in-layout.component';
+import { CountdownRing } from '../../components/countdown-ring.component';
+import type { RingingCheckIn } from '../../store/check-in.selector';
+import { useCheckInViewModel } from './check-in.view-model';
+
+const QUESTION = 'Are you OK?';
+const MIN_REGULAR_HEIGHT = 740;
+
+export function CheckInScreen({
+  checkIn,
+}: {
+  checkIn: RingingCheckIn;
+}): ReactElement {
+  const {
+    remainingS,
+    isUrgent,
+    isOffline,
+    reasonText,
+    consequenceText,
+    answerCheckIn,
+  } = useCheckInViewModel(checkIn);
+  const isShortScreen = useSafeAreaFrame().height < MIN_REGULAR_HEIGHT;
+  useAnnouncement(`${QUESTION} ${consequenceText}`);
+
+  return (
+    <CheckInLayout
+      gradientColor={isUrgent ? 'dangerTint' : 'primaryTint'}
+      actions={
+        <>
+          <Button
+            label="I'm OK"
+            variant="inverse"
+            size="large"
+            icon="checkmark-circle"
+            onPress={() => answerCheckIn('ok')}
+          />
+          <Button
+            label="I need help"
+            variant="danger"
+            size="large"
+            icon="alert-circle"
+            onPress={() => answerCheckIn('help')}
+          />
+        </>
+      }
+    >
+      <CountdownRing
+        remainingS={remainingS}
+        isUrgent={isUrgent}
+        size={isShortScreen ? 156 : 256}
+      />
+      <AppText role="heading" variant="hero" align="center">
+        {QUESTION}
+      </AppText>
+      <View>
+        <AppText variant="headline" align="center">
+          {reasonText}
+        </AppText>
+        <AppText
+          color={isUrgent ? 'dangerText' : 'textSecondary'}
+          align="center"
+        >
+          {consequenceText}
+        </AppText>
+      </View>
+      {isOffline && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline"
+          title="You're offline"
+          message="Answer anyway. We'll send it as soon as we can."
+        />
+      )}
+    </CheckInLayout>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../../../app/services.context';
+import { AppText, Button, IconCircle } from '../../../../shared/components';
+import { spacing } from '../../../../shared/theme';
+import { useAppSelector } from '../../../../store/hooks';
+import { CallButton } from '../../../journey/components/call-button.component';
+import { SmsButton } from '../../../journey/components/sms-button.component';
+import { useAlertStatus } from '../../../journey/hooks/use-alert-status.hook';
+import { selectActiveRecipients } from '../../../journey/store/journey.selector';
+import { formatRecipientNames } from '../../../journey/utils/recipient.util';
+import { CheckInLayout } from '../../components/check-in-layout.component';
+
+export function MissedCheckInScreen(): ReactElement | null {
+  const { journey, checkIn } = useServices();
+  const alert = useAlertStatus();
+  const names = formatRecipientNames(useAppSelector(selectActiveRecipients));
+  if (!alert) {
+    return null;
+  }
+  const isUndelivered = alert.phase === 'undelivered';
+
+  return (
+    <CheckInLayout
+      gradientColor="dangerTint"
+      actions={
+        <>
+          <Button
+            label="I'm safe, tell my people"
+            variant="inverse"
+            size="large"
+            onPress={journey.resolveAlert}
+          />
+          <Button
+            label="Keep the alert on"
+            variant="secondary"
+            onPress={checkIn.dismissMissedCheckIn}
+          />
+        </>
+      }
+    >
+      <View style={styles.icon}>
+        <IconCircle
+          icon={alert.icon}
+          tone={isUndelivered ? 'warning' : 'alert'}
+          size={88}
+        />
+      </View>
+      <AppText role="heading" variant="display" align="center">
+        {alert.title}
+      </AppText>
+      <AppText color="textSecondary" align="center">
+        {alert.phase === 'sent'
+          ? `You didn't answer, so we sent your location to ${names}.`
+          : `You didn't answer the check-in. ${alert.detail}.`}
+      </AppText>
+      {isUndelivered && (
+        <View style={styles.contactActions}>
+          <SmsButton kind="alert" />
+          <CallButton />
+        </View>
+      )}
+    </CheckInLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { alignSelf: 'center', paddingBottom: spacing.sm },
+  contactActions: { gap: spacing.sm, paddingTop: spacing.md },
+});

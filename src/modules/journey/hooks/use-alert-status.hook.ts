@@ -1,0 +1,88 @@
+import {
+  MINUTE_MS,
+  NO_SIGNAL_TIMEOUT_MS,
+  type AlertCause,
+} from '../../../core/domain';
+import type { IconName } from '../../../shared/components';
+import { formatTime } from '../../../shared/utils/date.util';
+import { useAppSelector } from '../../../store/hooks';
+import { selectAlert } from '../store/delivery.selector';
+import { selectHasEveryRecipientFailed } from '../store/journey.selector';
+import { selectPosition } from '../store/progress.selector';
+
+export interface AlertStatus {
+  /** `undelivered`: nobody is known to have the alert, so offer the phone's own SMS and a call. */
+  phase: 'sending' | 'sent' | 'undelivered';
+  icon: IconName;
+  title: string;
+  detail: string;
+}
+
+const UNCONFIRMED_STATUSES = {
+  sending: {
+    phase: 'sending',
+    icon: 'radio',
+    title: 'Sending your alert…',
+    detail: 'This usually takes a second',
+  },
+  delayed: {
+    phase: 'undelivered',
+    icon: 'time',
+    title: 'Alert not sent yet',
+    detail: 'We keep trying until it goes through',
+  },
+  rejected: {
+    phase: 'undelivered',
+    icon: 'warning',
+    title: 'Your alert was not sent',
+    detail: 'Contact your people directly',
+  },
+} satisfies Record<string, AlertStatus>;
+
+function describeSentAlert(
+  cause: AlertCause,
+  time: string,
+  hasPosition: boolean,
+): string {
+  if (cause === 'noSignal') {
+    return `Sent at ${time}, after ${NO_SIGNAL_TIMEOUT_MS / MINUTE_MS} minutes without signal`;
+  }
+  if (cause !== 'manual' && cause !== 'help') {
+    return `Sent at ${time}, after a missed check-in`;
+  }
+  return hasPosition
+    ? `Your exact location was sent at ${time}`
+    : `Sent at ${time}. We don't have your location yet`;
+}
+
+/** Null without an alert. */
+export function useAlertStatus(): AlertStatus | null {
+  const alert = useAppSelector(selectAlert);
+  const hasEveryRecipientFailed = useAppSelector(selectHasEveryRecipientFailed);
+  const hasPosition = useAppSelector(
+    state => alert !== null && selectPosition(state) !== null,
+  );
+
+  if (!alert) {
+    return null;
+  }
+  if (alert.delivery !== 'sent') {
+    return UNCONFIRMED_STATUSES[alert.delivery];
+  }
+  if (hasEveryRecipientFailed) {
+    return {
+      ...UNCONFIRMED_STATUSES.rejected,
+      title: 'Your alert reached nobody',
+    };
+  }
+  return {
+    phase: 'sent',
+    icon: 'alert',
+    title: 'Your people were alerted',
+    detail: describeSentAlert(
+      alert.cause,
+      formatTime(alert.occurredAt),
+      hasPosition,
+    ),
+  };
+}

@@ -1,0 +1,129 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isVehicleMode } from '../../../../../core/domain';
+import { Banner, Button } from '../../../../../shared/components';
+import { spacing } from '../../../../../shared/theme';
+import { useAppSelector } from '../../../../../store/hooks';
+import { RejectionBanner } from '../../../../sync/components/rejection-banner.component';
+import { SyncBanner } from '../../../../sync/components/sync-banner.component';
+import { NoRouteBanner } from '../../../components/no-route-banner.component';
+import { PermissionBanners } from '../../../components/permission-banners.component';
+import { RecipientRows } from '../../../components/recipient-rows.component';
+import { JourneyEta } from '../../../components/journey-eta.component';
+import type { AlertStatus } from '../../../hooks/use-alert-status.hook';
+import type { JourneyDetails } from '../../../store/journey-record';
+import {
+  selectHasEveryRecipientFailed,
+  selectRecipients,
+} from '../../../store/journey.selector';
+import { selectRoute } from '../../../store/progress.selector';
+import { AlertSummary } from './alert-summary.component';
+import {
+  ExpandableSheet,
+  type SheetLayout,
+} from './expandable-sheet.component';
+import { RecipientSummary } from './recipient-summary.component';
+import { VehicleRow } from './vehicle-row.component';
+
+/** More delivery rows than this would leave no room for the map. */
+const MAX_SUMMARY_ROW_COUNT = 3;
+
+interface JourneySheetProps {
+  journey: JourneyDetails;
+  alert: AlertStatus | null;
+  layout: SheetLayout;
+  onShareLink(): void;
+}
+
+function ProgressSummary({
+  journey,
+  onShareLink,
+}: Pick<JourneySheetProps, 'journey' | 'onShareLink'>): ReactElement {
+  const hasEveryRecipientFailed = useAppSelector(selectHasEveryRecipientFailed);
+  const hasNoRoute = useAppSelector(
+    state => selectRoute(state)?.routeGeometry.length === 0,
+  );
+
+  return (
+    <>
+      <JourneyEta journey={journey} />
+      {hasEveryRecipientFailed && (
+        <Banner
+          tone="warning"
+          icon="warning"
+          title="We couldn't reach your people"
+          message="Contact them directly, so that someone knows where you are."
+          action={{ label: 'Send the link yourself', onPress: onShareLink }}
+        />
+      )}
+      <SyncBanner excludedTypes={['points', 'alert']} />
+      {hasNoRoute && <NoRouteBanner />}
+    </>
+  );
+}
+
+export function JourneySheet({
+  journey,
+  alert,
+  layout,
+  onShareLink,
+}: JourneySheetProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const recipients = useAppSelector(selectRecipients);
+  const vehicleRow = isVehicleMode(journey.mode) && (
+    <VehicleRow journey={journey} />
+  );
+  // While an alert is unsent, the statuses are those of an earlier message.
+  const hasStatuses = !alert || alert.phase === 'sent';
+  const hasRowsInSummary =
+    alert?.phase === 'sent' && recipients.length <= MAX_SUMMARY_ROW_COUNT;
+  const hasToggle = hasStatuses && !hasRowsInSummary;
+
+  return (
+    <ExpandableSheet
+      layout={layout}
+      isExpanded={isExpanded}
+      onExpandedChange={setIsExpanded}
+      summary={
+        <>
+          {alert ? (
+            <AlertSummary alert={alert} />
+          ) : (
+            <ProgressSummary journey={journey} onShareLink={onShareLink} />
+          )}
+          <RejectionBanner />
+          <PermissionBanners
+            names={
+              alert
+                ? ['location']
+                : ['location', 'preciseLocation', 'notifications']
+            }
+          />
+          {!alert && vehicleRow}
+          {hasRowsInSummary && <RecipientRows recipients={recipients} />}
+          {hasToggle && (
+            <RecipientSummary
+              isExpanded={isExpanded}
+              onToggle={() => setIsExpanded(!isExpanded)}
+            />
+          )}
+        </>
+      }
+    >
+      <View aria-hidden={hasToggle && !isExpanded} style={styles.details}>
+        {hasToggle && <RecipientRows recipients={recipients} />}
+        {alert && vehicleRow}
+        <PermissionBanners names={['backgroundLocation']} />
+        <Button
+          label="Share live link"
+          variant="secondary"
+          size="small"
+          icon="share-outline"
+          onPress={onShareLink}
+        />
+      </View>
+    </ExpandableSheet>
+  );
+}
+
+const styles = StyleSheet.create({ details: { gap: spacing.md } });

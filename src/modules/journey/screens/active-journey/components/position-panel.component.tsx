@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { formatCoordinates } from '../../../../../core/domain';
+import { EmptyState } from '../../../../../shared/components';
+import { formatDistance } from '../../../../../shared/utils/distance.util';
+import { useAppSelector } from '../../../../../store/hooks';
+import { selectPosition } from '../../../store/progress.selector';
+
+/** Replaces the map in a build that has none. */
+export function PositionPanel({
+  insets,
+}: {
+  insets: { top: number; bottom: number };
+}): ReactElement {
+  const position = useAppSelector(selectPosition);
+
+  return (
+    <ScrollView
+      style={[StyleSheet.absoluteFill, insets]}
+      contentContainerStyle={styles.content}
+    >
+      <EmptyState
+        isCompact
+        illustration="location"
+        title="No map on this phone"
+        message={
+          position
+            ? `Your people still see you on theirs.\n${formatCoordinates(position)} · within ${formatDistance(position.accuracyM)}`
+            : 'Your people will still see you on theirs.'
+        }
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  AppText,
+  Button,
+  Card,
+  EmptyState,
+} from '../../../../../shared/components';
+import { useAnnouncement } from '../../../../../shared/hooks/use-announcement.hook';
+import { CallButton } from '../../../components/call-button.component';
+import { RecipientRows } from '../../../components/recipient-rows.component';
+import { SmsButton } from '../../../components/sms-button.component';
+import type { Delivery } from '../../../store/delivery.selector';
+import { styles } from '../arrival.style';
+import { useArrivalRecipients } from '../use-arrival-recipients.hook';
+
+interface ArrivalDeliveryProps {
+  journeyId: string;
+  delivery: Delivery;
+  onDone(): void;
+}
+
+interface UndeliveredArrivalProps {
+  title: string;
+  message: string;
+  onDone(): void;
+}
+
+function UndeliveredArrival({
+  title,
+  message,
+  onDone,
+}: UndeliveredArrivalProps): ReactElement {
+  useAnnouncement(title);
+  return (
+    <>
+      <EmptyState
+        isCompact
+        illustration="offline"
+        title={title}
+        message={message}
+      />
+      <View style={styles.actions}>
+        <SmsButton kind="arrived" />
+        <CallButton />
+        <Button label="Done" variant="plain" size="small" onPress={onDone} />
+      </View>
+    </>
+  );
+}
+
+function ConfirmedArrival({
+  journeyId,
+  onDone,
+}: Omit<ArrivalDeliveryProps, 'delivery'>): ReactElement {
+  const recipients = useArrivalRecipients(journeyId);
+  const statuses = recipients.map(recipient => recipient.lastMessageStatus);
+  const isSent = statuses.includes('sent') || statuses.includes('delivered');
+
+  if (!isSent && !statuses.includes('queued')) {
+    return (
+      <UndeliveredArrival
+        title="We couldn't reach your people"
+        message="Contact them directly, so they know you're there."
+        onDone={onDone}
+      />
+    );
+  }
+  return (
+    <>
+      <View style={styles.body}>
+        <Card isPadded>
+          <AppText role="heading" aria-live="polite" variant="subtitle">
+            {isSent ? 'Your people were told' : 'Telling your people…'}
+          </AppText>
+          <RecipientRows recipients={recipients} />
+        </Card>
+      </View>
+      <Button label="Done" onPress={onDone} />
+    </>
+  );
+}
+
+export function ArrivalDelivery({
+  journeyId,
+  delivery,
+  onDone,
+}: ArrivalDeliveryProps): ReactElement {
+  switch (delivery) {
+    case 'sending':
+      return (
+        <>
+          <View style={styles.body} />
+          <Button label="Telling your people…" isLoading onPress={onDone} />
+        </>
+      );
+    case 'delayed':
+      return (
+        <UndeliveredArrival
+          title="Arrival not sent yet"
+          message="We keep trying, but your people may be alerted if it takes too long. A text from your own phone may still get through."
+          onDone={onDone}
+        />
+      );
+    case 'sent':
+      return <ConfirmedArrival journeyId={journeyId} onDone={onDone} />;
+  }
+}

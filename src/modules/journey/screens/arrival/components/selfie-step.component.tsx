@@ -1,0 +1,154 @@
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  SELFIE_RETENTION_MS,
+  SELFIE_WAIT_MS,
+} from '../../../../../core/domain';
+import type { Selfie } from '../../../../../core/interfaces/camera.interface';
+import {
+  AppText,
+  Banner,
+  Button,
+  Illustration,
+} from '../../../../../shared/components';
+import { useAdapters } from '../../../../../shared/context/adapters.context';
+import { styles } from '../arrival.style';
+import { useSelfie, type SelfieState } from '../use-selfie.hook';
+import { SelfieFrame } from './selfie-frame.component';
+
+const SKIP_LABEL = 'Skip and tell my people';
+
+function Caption({ text }: { text: string }): ReactElement {
+  return (
+    <AppText variant="caption" color="textMuted" align="center">
+      {text}
+    </AppText>
+  );
+}
+
+function SelfieOffer({ state }: { state: SelfieState }): ReactElement {
+  return (
+    <>
+      <View style={styles.body}>
+        <Illustration name="people" />
+        <Caption
+          text={`If you do nothing, we'll tell them within ${SELFIE_WAIT_MS / MINUTE_MS} minutes.`}
+        />
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label="Tell my people"
+          icon="paper-plane"
+          onPress={state.skipSelfie}
+        />
+        {state.cameraStatus === 'closed' && (
+          <Button
+            label="Add a selfie"
+            variant="secondary"
+            icon="camera"
+            onPress={state.openCamera}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+function SelfieCamera({ state }: { state: SelfieState }): ReactElement {
+  const { camera } = useAdapters();
+  return (
+    <>
+      <View style={styles.body}>
+        <SelfieFrame label="Front camera">
+          <camera.Preview {...state.previewProps} />
+        </SelfieFrame>
+        <Caption
+          text={`Add a selfie so they can see you're there.\nIt is deleted after ${SELFIE_RETENTION_MS / HOUR_MS} hours.`}
+        />
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label="Take a selfie"
+          icon="camera"
+          isLoading={state.cameraStatus === 'starting' || state.isCapturing}
+          onPress={state.captureSelfie}
+        />
+        <Button
+          label={SKIP_LABEL}
+          variant="secondary"
+          onPress={state.skipSelfie}
+        />
+      </View>
+    </>
+  );
+}
+
+function SelfieReview({
+  state,
+  selfie,
+}: {
+  state: SelfieState;
+  selfie: Selfie;
+}): ReactElement {
+  const { isUploading, uploadError } = state;
+  const sendLabel = uploadError ? 'Try again' : 'Send selfie';
+  return (
+    <>
+      <View style={styles.body}>
+        <SelfieFrame label="Your selfie">
+          <Image
+            source={{ uri: selfie.uri }}
+            alt="The selfie you took"
+            style={StyleSheet.absoluteFill}
+          />
+        </SelfieFrame>
+        {uploadError && (
+          <Banner
+            tone="warning"
+            icon="warning"
+            title="The selfie didn't send"
+            message={`${uploadError} Your people will still hear that you arrived.`}
+          />
+        )}
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label={isUploading ? 'Sending…' : sendLabel}
+          icon="paper-plane"
+          isLoading={isUploading}
+          onPress={() => state.uploadSelfie(selfie)}
+        />
+        <Button
+          label="Retake"
+          variant="secondary"
+          icon="camera-reverse"
+          isDisabled={isUploading}
+          onPress={state.openCamera}
+        />
+        <Button
+          label={SKIP_LABEL}
+          variant="plain"
+          size="small"
+          isDisabled={isUploading}
+          onPress={state.skipSelfie}
+        />
+      </View>
+    </>
+  );
+}
+
+export function SelfieStep(): ReactElement {
+  const state = useSelfie();
+  if (state.selfie) {
+    return <SelfieReview state={state} selfie={state.selfie} />;
+  }
+  const isCameraOpen =
+    state.cameraStatus === 'starting' || state.cameraStatus === 'ready';
+  return isCameraOpen ? (
+    <SelfieCamera state={state} />
+  ) : (
+    <SelfieOffer state={state} />
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import {
+  isAtDestination,
+  MINUTE_MS,
+  NO_SIGNAL_TIMEOUT_MS,
+} from '../../../../../core/domain';
+import { Banner } from '../../../../../shared/components';
+import { NoRouteBanner } from '../../../components/no-route-banner.component';
+import { PermissionBanners } from '../../../components/permission-banners.component';
+import type { NewJourneyViewModel } from '../new-journey.view-model';
+
+const LOW_BATTERY_LEVEL = 0.2;
+
+type JourneyWarningsProps = Pick<
+  NewJourneyViewModel,
+  'mode' | 'destination' | 'fixQuery' | 'routeQuery'
+>;
+
+export function JourneyWarnings({
+  mode,
+  destination,
+  fixQuery,
+  routeQuery,
+}: JourneyWarningsProps): ReactElement {
+  const fix = fixQuery.data;
+  const batteryLevel = fix?.batteryLevel ?? 1;
+  const isAlreadyThere =
+    fix && destination && isAtDestination(fix, destination);
+
+  return (
+    <>
+      <PermissionBanners
+        names={[
+          'location',
+          'preciseLocation',
+          'backgroundLocation',
+          'notifications',
+        ]}
+      />
+      {fixQuery.isLoadingError && (
+        <Banner
+          tone="warning"
+          icon="locate"
+          title="We can't find your location"
+          message="Check that location is switched on, or step outside."
+          action={{ label: 'Try again', onPress: fixQuery.refetch }}
+        />
+      )}
+      {batteryLevel < LOW_BATTERY_LEVEL && (
+        <Banner
+          tone="warning"
+          icon="battery-dead"
+          title={`Your battery is at ${Math.round(batteryLevel * 100)}%`}
+          message="If your phone switches off, we'll alert your people with your last location."
+        />
+      )}
+      {isAlreadyThere && (
+        <Banner
+          tone="warning"
+          icon="flag"
+          title="You're already there"
+          message="This journey would end by itself in about a minute."
+        />
+      )}
+      {mode === 'transit' && (
+        <Banner
+          tone="warning"
+          icon="subway"
+          title="Going underground?"
+          message={`After ${NO_SIGNAL_TIMEOUT_MS / MINUTE_MS} minutes without signal we alert your people. Transit routes and times are approximate.`}
+        />
+      )}
+      {!isAlreadyThere && routeQuery.data?.routeGeometry.length === 0 && (
+        <NoRouteBanner />
+      )}
+    </>
+  );
+}

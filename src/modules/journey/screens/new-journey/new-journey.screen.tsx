@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { isVehicleMode, JOURNEY_MODES } from '../../../../core/domain';
+import {
+  AppBar,
+  Button,
+  Card,
+  ChoiceGroup,
+  EmptyState,
+  Screen,
+  Section,
+} from '../../../../shared/components';
+import { VehicleFields } from '../../components/vehicle-fields.component';
+import { MODE_APPEARANCES } from '../../utils/journey-mode.util';
+import { DestinationPicker } from './components/destination-picker.component';
+import { JourneyWarnings } from './components/journey-warnings.component';
+import { RecipientPicker } from './components/recipient-picker.component';
+import { RouteCard } from './components/route-card.component';
+import { StartFooter } from './components/start-footer.component';
+import { useNewJourneyViewModel } from './new-journey.view-model';
+
+const MODE_CHOICES = JOURNEY_MODES.map(mode => ({
+  value: mode,
+  label: MODE_APPEARANCES[mode].label,
+  icon: MODE_APPEARANCES[mode].outlineIcon,
+}));
+
+export function NewJourneyScreen(): ReactElement {
+  const viewModel = useNewJourneyViewModel();
+  const { mode, selection } = viewModel;
+  const hasNoPeople = selection.peopleQuery.data?.length === 0;
+
+  if (viewModel.isSearching) {
+    return (
+      <DestinationPicker
+        onSelect={viewModel.selectDestination}
+        onClose={viewModel.closeSearch}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<AppBar title="New journey" onClose={viewModel.closeScreen} />}
+      footer={<StartFooter {...viewModel} />}
+    >
+      {selection.hasNoActivePeople && (
+        <Card isPadded>
+          <EmptyState
+            isCompact
+            illustration="people"
+            title="Add someone you trust"
+            message={
+              hasNoPeople
+                ? "They get a live link by WhatsApp or SMS, and don't need the app."
+                : 'Everyone on your list has opted out of messages.'
+            }
+          />
+          <Button
+            label="Add a person"
+            icon="person-add"
+            onPress={viewModel.addPerson}
+          />
+        </Card>
+      )}
+      <RouteCard {...viewModel} />
+      <Section label="How are you travelling?">
+        <ChoiceGroup
+          label="Travel mode"
+          choices={MODE_CHOICES}
+          value={mode}
+          onChange={viewModel.setMode}
+        />
+      </Section>
+      <JourneyWarnings {...viewModel} />
+      {isVehicleMode(mode) && (
+        <Section label="Vehicle (optional)">
+          <Card isPadded>
+            <VehicleFields form={viewModel.vehicleForm} />
+          </Card>
+        </Section>
+      )}
+      {!hasNoPeople && (
+        <Section label="Who can follow you?">
+          <RecipientPicker {...selection} />
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import type { Recipient } from '../../../core/api/api.types';
+import type { MessageKind, RecipientStatus } from '../../../core/domain';
+import type { IconName } from '../../../shared/components';
+import { CHANNEL_DESCRIPTIONS } from '../../../shared/constants/channels.constant';
+import type { Tone } from '../../../shared/theme';
+import {
+  formatNameList,
+  formatPeopleCount,
+} from '../../../shared/utils/name.util';
+
+const MAX_NAME_LIST_LENGTH = 48;
+
+export const STATUS_BADGES: Record<
+  RecipientStatus,
+  { label: string; tone: Tone }
+> = {
+  queued: { label: 'Sending', tone: 'neutral' },
+  sent: { label: 'Sent', tone: 'neutral' },
+  delivered: { label: 'Delivered', tone: 'success' },
+  failed: { label: 'Failed', tone: 'warning' },
+  optedOut: { label: 'Opted out', tone: 'neutral' },
+};
+
+const FALLBACK_TEXTS: Record<RecipientStatus, string> = {
+  queued: 'WhatsApp failed, trying SMS',
+  sent: 'WhatsApp failed, sent by SMS',
+  delivered: 'WhatsApp failed, sent by SMS',
+  failed: 'WhatsApp and SMS failed',
+  optedOut: 'SMS',
+};
+
+const MESSAGE_NAMES: Record<MessageKind, string> = {
+  start: 'Link',
+  alert: 'Alert',
+  resolved: "“I'm safe”",
+  arrived: 'Arrival',
+  ended: 'Message',
+};
+
+/** "Mum, Jo and Sam", or a count when the names would not fit on two lines. */
+export function formatRecipientNames(recipients: { name: string }[]): string {
+  const nameList = formatNameList(recipients.map(({ name }) => name));
+  return nameList.length > MAX_NAME_LIST_LENGTH
+    ? formatPeopleCount(recipients.length)
+    : nameList || 'your people';
+}
+
+export function describeChannel({
+  channel,
+  hasSmsFallback,
+  lastMessageStatus,
+}: Recipient): string {
+  return hasSmsFallback
+    ? FALLBACK_TEXTS[lastMessageStatus]
+    : CHANNEL_DESCRIPTIONS[channel].label;
+}
+
+/** The least advanced status among `activeRecipients`, as one line. */
+export function summarizeDelivery(activeRecipients: Recipient[]): {
+  icon: IconName;
+  tone: Tone;
+  text: string;
+} {
+  const messageName =
+    MESSAGE_NAMES[activeRecipients[0]?.lastMessageKind ?? 'start'];
+  const statuses = activeRecipients.map(
+    recipient => recipient.lastMessageStatus,
+  );
+  const failedCount = statuses.filter(status => status === 'failed').length;
+
+  if (failedCount > 0) {
+    return {
+      icon: 'warning',
+      tone: 'warning',
+      text: `${messageName} didn't reach ${formatPeopleCount(failedCount)}`,
+    };
+  }
+  if (statuses.includes('queued')) {
+    return {
+      icon: 'time-outline',
+      tone: 'neutral',
+      text: `${messageName} is being sent`,
+    };
+  }
+  const suffix = statuses.length > 1 ? ' to everyone' : '';
+  return statuses.includes('sent')
+    ? {
+        icon: 'checkmark',
+        tone: 'neutral',
+        text: `${messageName} sent${suffix}`,
+      }
+    : {
+        icon: 'checkmark-done',
+        tone: 'success',
+        text: `${messageName} delivered${suffix}`,
+      };
+}

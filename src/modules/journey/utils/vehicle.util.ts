@@ -1,0 +1,24 @@
+import type { Vehicle } from '../../../core/api/api.types';
+import { normalizeText } from '../../../core/domain';
+
+export const EMPTY_VEHICLE: Vehicle = {
+  plate: '',
+  description: '',
+  driverName: '',
+};
+
+export function normalizeVehicle({
+  plate,
+  description,
+  driverName,
+}: Vehicle): Vehicle {
+  return {
+    plate: normalizeText(plate).toUpperCase(),
+    description: normalizeText(description),
+    driverName: normalizeText(driverName),
+  };
+}
+
+export function hasVehicleDetails(vehicle: Vehicle | null): vehicle is Vehicle {
+  return vehicle !== null && Object.values(vehicle).some(Boolean);
+}
