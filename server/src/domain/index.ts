@@ -18,6 +18,7 @@ export { getDistanceM, movePosition } from './geometry/sphere.ts';
 export * from './limits.ts';
 export * from './location.ts';
 export * from './messages/index.ts';
+export * from './name.ts';
 export * from './phone-number.ts';
 export * from './progress.ts';
 export * from './redaction.ts';

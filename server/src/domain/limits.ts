@@ -6,7 +6,7 @@ export const MAX_VEHICLE_DESCRIPTION_LENGTH = 40;
 export const MAX_DRIVER_NAME_LENGTH = 30;
 export const MAX_PLACE_LABEL_LENGTH = 120;
 export const MAX_PLACE_FORMATTED_LENGTH = 240;
-export const MAX_SEARCH_QUERY_LENGTH = 200;
+export const MAX_SEARCH_QUERY_LENGTH = 1000;
 
 export const MIN_PHONE_DIGITS = 8;
 export const MAX_PHONE_DIGITS = 15;

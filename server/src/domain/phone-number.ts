@@ -1,4 +1,4 @@
-import { parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { MAX_PHONE_DIGITS, MIN_PHONE_DIGITS } from './limits.ts';
 import { normalizeText } from './text.ts';
 
@@ -30,22 +30,47 @@ function createError(cause: PhoneNumberErrorCause): PhoneNumberResult {
   return { isValid: false, cause, message: ERROR_MESSAGES[cause] };
 }
 
+/**
+ * libphonenumber-js reads only Latin and Arabic digits. Unicode encodes the
+ * digits of every script as a contiguous run from 0 to 9.
+ */
+function toAsciiDigit(digit: string): string {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let value = 0;
+  while (/\p{Nd}/u.test(String.fromCodePoint(codePoint - value - 1))) {
+    value += 1;
+  }
+  return String(value % 10);
+}
+
 export function parsePhoneNumber(input: string): PhoneNumberResult {
   const compact = normalizeText(input)
     .normalize('NFKC')
     .replace(/^tel:/i, '')
     .replace(/[\s\p{Pd}\p{Cf}\u2212.()[\]/]/gu, '')
-    .replace(/\p{Nd}/gu, digit => parseDigits(digit) || digit)
+    .replace(/\p{Nd}/gu, toAsciiDigit)
     .replace(/^\+?00/, '+');
-  if (compact === '') return createError('empty');
-  if (!/^\+?\d*$/.test(compact)) return createError('invalidCharacters');
-  if (!compact.startsWith('+')) return createError('missingCountryCode');
+  if (compact === '') {
+    return createError('empty');
+  }
+  if (!/^\+?\d*$/.test(compact)) {
+    return createError('invalidCharacters');
+  }
+  if (!compact.startsWith('+')) {
+    return createError('missingCountryCode');
+  }
 
   const parsed = parsePhoneNumberFromString(compact);
   const digitCount = (parsed?.number ?? compact).length - 1;
-  if (digitCount < MIN_PHONE_DIGITS) return createError('tooShort');
-  if (digitCount > MAX_PHONE_DIGITS) return createError('tooLong');
-  if (!parsed) return createError('unknownCountryCode');
+  if (digitCount < MIN_PHONE_DIGITS) {
+    return createError('tooShort');
+  }
+  if (digitCount > MAX_PHONE_DIGITS) {
+    return createError('tooLong');
+  }
+  if (!parsed) {
+    return createError('unknownCountryCode');
+  }
   return {
     isValid: true,
     phoneE164: parsed.number,

@@ -58,9 +58,12 @@ function estimateRemainder(
   plan: JourneyPlan,
   travelledM: number,
 ): { distanceM: number; durationS: number } {
-  if (!latestPoint) return plan;
-  if (!plan.route?.lengthM)
+  if (!latestPoint) {
+    return plan;
+  }
+  if (!plan.route?.lengthM) {
     return estimateWithoutRoute(plan.mode, latestPoint, plan.destination);
+  }
 
   const remainingFraction = Math.max(0, 1 - travelledM / plan.route.lengthM);
   const offsetM = getDistanceM(

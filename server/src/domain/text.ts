@@ -1,6 +1,5 @@
 const WHITESPACE = /[^\S\uFEFF]|\u0085/g;
-// With the u flag, \p{Cs} matches only a surrogate that has no partner.
-const CONTROLS_AND_LONE_SURROGATES = /[\p{Cc}\p{Cs}]/gu;
+const CONTROL_OR_LONE_SURROGATE = /^[\p{Cc}\p{Cs}]$/u;
 // Soft hyphen, zero-width spaces and direction controls, which could reorder
 // the message around a name. U+200C and U+200D stay: emoji and Persian need them.
 const INVISIBLE_FORMATTING =
@@ -9,9 +8,11 @@ const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{M}]/u;
 
 /** Returns `text` as one trimmed line, or '' when none of it is visible. */
 export function normalizeText(text: string): string {
-  const line = text
-    .replace(WHITESPACE, ' ')
-    .replace(CONTROLS_AND_LONE_SURROGATES, '')
+  // Babel compiles \p{Cs} to a pattern that also consumes the preceding
+  // character, so each code point is tested on its own.
+  const line = Array.from(text.replace(WHITESPACE, ' '))
+    .filter(character => !CONTROL_OR_LONE_SURROGATE.test(character))
+    .join('')
     .replace(INVISIBLE_FORMATTING, '')
     .replace(/ +/g, ' ')
     .trim()

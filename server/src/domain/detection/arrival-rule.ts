@@ -13,11 +13,12 @@ export function isAtDestination(
 export function updateArrival(
   arrival: Interval | null,
   point: LocationPoint,
-  timeMs: number,
   destination: LatLng,
 ): Interval | null {
-  if (!isAtDestination(point, destination)) return null;
+  if (!isAtDestination(point, destination)) {
+    return null;
+  }
   return point.accuracyM <= ARRIVAL_ACCURACY_M
-    ? extendInterval(arrival, timeMs)
+    ? extendInterval(arrival, point)
     : arrival;
 }

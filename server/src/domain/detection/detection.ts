@@ -46,7 +46,9 @@ export function restartDetection(
   detection: DetectionState,
   answeredAtMs: number,
 ): DetectionState {
-  if (answeredAtMs <= detection.answeredAtMs) return detection;
+  if (answeredAtMs <= detection.answeredAtMs) {
+    return detection;
+  }
   return {
     ...detection,
     ...CLEARED_TIMERS,
@@ -61,7 +63,9 @@ function followsCachedFix(
   timeMs: number,
   plan: JourneyPlan,
 ): boolean {
-  if (!latestPoint) return false;
+  if (!latestPoint) {
+    return false;
+  }
   const latestMs = Date.parse(latestPoint.recordedAt);
   return (
     latestMs < plan.startedAtMs && timeMs - latestMs > MAX_CACHED_FIX_GAP_MS
@@ -79,18 +83,18 @@ function applyAcceptedPoint(
     ...(followsCachedFix(detection, timeMs, plan) && CLEARED_TIMERS),
     latestPoint: point,
   };
-  if (point.accuracyM > MAX_RULE_ACCURACY_M) return next;
-
   const match = plan.route && matchRoute(plan.route, point, next.travelledM);
   next.travelledM = Math.round(match?.travelledM ?? 0);
-  if (timeMs < next.answeredAtMs) return next;
+  if (point.accuracyM > MAX_RULE_ACCURACY_M || timeMs < next.answeredAtMs) {
+    return next;
+  }
 
   const isOffRoute =
     match !== null &&
     exceedsOffRouteDistance(plan, match.offsetM, point.accuracyM);
-  next.offRoute = isOffRoute ? extendInterval(next.offRoute, timeMs) : null;
-  next.stop = updateStop(next.stop, point, timeMs);
-  next.arrival = updateArrival(next.arrival, point, timeMs, plan.destination);
+  next.offRoute = isOffRoute ? extendInterval(next.offRoute, point) : null;
+  next.stop = updateStop(next.stop, point, detection.latestPoint ?? point);
+  next.arrival = updateArrival(next.arrival, point, plan.destination);
   return next;
 }
 

@@ -19,11 +19,18 @@ export function getFinding(
   plan: JourneyPlan,
   nowMs: number,
 ): Finding | null {
-  if (hasLasted(detection.arrival, ARRIVAL_DURATION_MS)) return 'arrival';
-  if (hasLasted(detection.offRoute, OFF_ROUTE_DURATION_MS)) return 'offRoute';
-  if (isStopDetected(detection.stop, plan)) return 'stop';
-  if (detection.overdueAtMs !== null && nowMs >= detection.overdueAtMs)
+  if (hasLasted(detection.arrival, ARRIVAL_DURATION_MS)) {
+    return 'arrival';
+  }
+  if (hasLasted(detection.offRoute, OFF_ROUTE_DURATION_MS)) {
+    return 'offRoute';
+  }
+  if (isStopDetected(detection.stop, plan)) {
+    return 'stop';
+  }
+  if (detection.overdueAtMs !== null && nowMs >= detection.overdueAtMs) {
     return 'overdue';
+  }
   return null;
 }
 
@@ -36,10 +43,13 @@ export function getDetectedCommand(
 ): CheckInCommand | ArriveCommand | null {
   const finding =
     safety.state === 'active' ? getFinding(detection, plan, nowMs) : null;
-  if (finding === null) return null;
+  if (finding === null) {
+    return null;
+  }
   const occurredAt = toTimestamp(nowMs);
-  if (finding === 'arrival')
+  if (finding === 'arrival') {
     return { type: 'arrive', isAutomatic: true, occurredAt };
+  }
   return {
     type: 'checkIn',
     outcome: 'pending',

@@ -1,14 +1,17 @@
+import type { LocationPoint } from '../location.ts';
+
 /** The time for which a condition has held, measured by the points' own times. */
 export interface Interval {
   startMs: number;
   durationMs: number;
 }
 
-/** Starts an interval at `timeMs` when `interval` is null. */
+/** Starts an interval at `point` when `interval` is null. */
 export function extendInterval(
   interval: Interval | null,
-  timeMs: number,
+  point: LocationPoint,
 ): Interval {
+  const timeMs = Date.parse(point.recordedAt);
   const startMs = interval?.startMs ?? timeMs;
   return { startMs, durationMs: timeMs - startMs };
 }

@@ -28,7 +28,9 @@ export function filterJump(
   unconfirmedPoints: LocationPoint[],
   point: LocationPoint,
 ): JumpFilterResult {
-  if (!latestPoint) return { acceptedPoints: [point], unconfirmedPoints: [] };
+  if (!latestPoint) {
+    return { acceptedPoints: [point], unconfirmedPoints: [] };
+  }
 
   const jumpPoint = unconfirmedPoints[unconfirmedPoints.length - 1];
   if (getElapsedMs(jumpPoint ?? latestPoint, point) <= 0) {

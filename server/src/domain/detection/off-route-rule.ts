@@ -1,5 +1,6 @@
 import { matchRoute } from '../geometry/route-match.ts';
 import type { LocationPoint } from '../location.ts';
+import { MAX_RULE_ACCURACY_M } from '../thresholds.ts';
 import type { JourneyPlan } from './journey-plan.ts';
 
 export function exceedsOffRouteDistance(
@@ -15,10 +16,15 @@ export function exceedsOffRouteDistance(
 
 /** Tells whether an answer given at `point` needs a new route. */
 export function isOffRoute(plan: JourneyPlan, point: LocationPoint): boolean {
-  // The accuracy is not subtracted: a coarse point at the answer would keep the
-  // old route, and the next precise points would open the same check-in again.
+  // Only the accuracy beyond MAX_RULE_ACCURACY_M is subtracted. Otherwise a
+  // less precise point at the answer would keep the route and ring again.
+  const accuracyM = Math.max(0, point.accuracyM - MAX_RULE_ACCURACY_M);
   return (
     plan.route !== null &&
-    exceedsOffRouteDistance(plan, matchRoute(plan.route, point).offsetM, 0)
+    exceedsOffRouteDistance(
+      plan,
+      matchRoute(plan.route, point).offsetM,
+      accuracyM,
+    )
   );
 }

@@ -8,7 +8,9 @@ export function getOverdueAtMs(
   startedAtMs: number,
   durationS: number,
 ): number | null {
-  if (mode === 'transit') return null;
+  if (mode === 'transit') {
+    return null;
+  }
   const durationMs = durationS * SECOND_MS;
   return Math.round(
     startedAtMs + durationMs + Math.max(MIN_OVERDUE_MARGIN_MS, durationMs / 2),

@@ -19,7 +19,9 @@ export function shouldSamplePoint(
   lastSampledPoint: LocationPoint | null,
   point: LocationPoint,
 ): boolean {
-  if (!lastSampledPoint) return true;
+  if (!lastSampledPoint) {
+    return true;
+  }
   const elapsedMs = getElapsedMs(lastSampledPoint, point);
   return (
     elapsedMs >= SAMPLING_INTERVAL_MS ||

@@ -1,10 +1,4 @@
-import {
-  getDistanceM,
-  getTangent,
-  moveAlongArc,
-  toLatLng,
-  toVector,
-} from '../geometry/sphere.ts';
+import { getDistanceM, interpolatePosition } from '../geometry/sphere.ts';
 import type { LatLng, LocationPoint } from '../location.ts';
 import {
   CONFIRMATION_POINT_COUNT,
@@ -14,6 +8,7 @@ import {
   STOP_RADIUS_M,
   STOP_SPEED_MPS,
 } from '../thresholds.ts';
+import { SECOND_MS } from '../time.ts';
 import { extendInterval, hasLasted, type Interval } from './interval.ts';
 import type { JourneyPlan } from './journey-plan.ts';
 
@@ -21,8 +16,10 @@ interface PointRun extends Interval {
   pointCount: number;
 }
 
-/** Stationary points, and their mean position. */
-type Cluster = PointRun & LatLng;
+/** The points of one stop, and their mean position. */
+interface Cluster extends PointRun, LatLng {
+  speedSpikeCount: number;
+}
 
 export interface StopState {
   cluster: Cluster;
@@ -36,62 +33,93 @@ function isStationary({ speedMps }: LocationPoint): boolean {
   return speedMps === null || speedMps < STOP_SPEED_MPS;
 }
 
-function belongsToCluster(cluster: Cluster, point: LocationPoint): boolean {
+/** Tells whether the positions confirm a reported speed; standing phones report spikes. */
+function isMoving(
+  cluster: Cluster,
+  point: LocationPoint,
+  previousPoint: LocationPoint,
+): boolean {
+  const hasMovedFrom = (position: LatLng, timeMs: number): boolean =>
+    getDistanceM(position, point) >=
+    (STOP_SPEED_MPS * (Date.parse(point.recordedAt) - timeMs)) / SECOND_MS;
   return (
-    isStationary(point) &&
-    getDistanceM(cluster, point) <= Math.max(STOP_RADIUS_M, point.accuracyM)
+    !isStationary(point) &&
+    hasMovedFrom(previousPoint, Date.parse(previousPoint.recordedAt)) &&
+    hasMovedFrom(cluster, cluster.startMs + cluster.durationMs)
   );
 }
 
-function startCluster(
-  point: LocationPoint,
-  timeMs: number,
-): Cluster | undefined {
-  if (!isStationary(point)) return undefined;
+function startCluster(point: LocationPoint): Cluster | undefined {
+  if (!isStationary(point)) {
+    return undefined;
+  }
+  const { lat, lng } = point;
   return {
-    ...extendInterval(null, timeMs),
-    lat: point.lat,
-    lng: point.lng,
+    lat,
+    lng,
     pointCount: 1,
+    speedSpikeCount: 0,
+    ...extendInterval(null, point),
   };
 }
 
+/** Returns undefined when `point` does not belong to `cluster`. */
 function extendCluster(
   cluster: Cluster,
   point: LocationPoint,
-  timeMs: number,
-): Cluster {
+  previousPoint: LocationPoint,
+): Cluster | undefined {
+  const isWithinRadius =
+    getDistanceM(cluster, point) <= Math.max(STOP_RADIUS_M, point.accuracyM);
+  const allowsSpeed =
+    isStationary(point) || cluster.speedSpikeCount < cluster.pointCount / 2;
+  if (
+    !isWithinRadius ||
+    !allowsSpeed ||
+    isMoving(cluster, point, previousPoint)
+  ) {
+    return undefined;
+  }
   const pointCount = cluster.pointCount + 1;
-  const center = toVector(cluster);
-  const mean = moveAlongArc(
-    center,
-    getTangent(center, toVector(point)),
-    getDistanceM(cluster, point) / pointCount,
-  );
-  return { ...extendInterval(cluster, timeMs), ...toLatLng(mean), pointCount };
+  return {
+    pointCount,
+    speedSpikeCount: cluster.speedSpikeCount + (isStationary(point) ? 0 : 1),
+    ...interpolatePosition(cluster, point, 1 / pointCount),
+    ...extendInterval(cluster, point),
+  };
 }
 
 export function updateStop(
   stop: StopState | null,
   point: LocationPoint,
-  timeMs: number,
+  previousPoint: LocationPoint,
 ): StopState | null {
-  if (stop && belongsToCluster(stop.cluster, point)) {
-    return { cluster: extendCluster(stop.cluster, point, timeMs) };
+  if (!stop) {
+    const firstCluster = startCluster(point);
+    return firstCluster ? { cluster: firstCluster } : null;
+  }
+  const cluster = extendCluster(stop.cluster, point, previousPoint);
+  if (cluster) {
+    return { cluster };
   }
   const nextCluster =
-    stop?.nextCluster && belongsToCluster(stop.nextCluster, point)
-      ? extendCluster(stop.nextCluster, point, timeMs)
-      : startCluster(point, timeMs);
+    (stop.nextCluster &&
+      extendCluster(stop.nextCluster, point, previousPoint)) ??
+    startCluster(point);
   const movement = {
-    ...extendInterval(stop?.movement ?? null, timeMs),
-    pointCount: (stop?.movement?.pointCount ?? 0) + 1,
+    pointCount: (stop.movement?.pointCount ?? 0) + 1,
+    ...extendInterval(stop.movement ?? null, point),
   };
   const isMovementConfirmed =
     movement.pointCount >= CONFIRMATION_POINT_COUNT &&
     hasLasted(movement, MOVEMENT_DURATION_MS);
-  if (stop && !isMovementConfirmed)
+  // One or two slow points between moving ones are themselves the outliers.
+  const wasPause =
+    stop.cluster.pointCount < CONFIRMATION_POINT_COUNT &&
+    isMoving(stop.cluster, point, previousPoint);
+  if (!isMovementConfirmed && !wasPause) {
     return { cluster: stop.cluster, movement, nextCluster };
+  }
   return nextCluster ? { cluster: nextCluster } : null;
 }
 

@@ -22,7 +22,9 @@ export interface PreparedRoute {
 export function prepareRoute(
   routeGeometry: readonly LatLng[],
 ): PreparedRoute | null {
-  if (routeGeometry.length < 2) return null;
+  if (routeGeometry.length < 2) {
+    return null;
+  }
   const values = new Float64Array(routeGeometry.length * VALUES_PER_VERTEX);
   let lengthM = 0;
   routeGeometry.map(toVector).forEach((vertex, index, vertices) => {

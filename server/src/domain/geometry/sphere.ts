@@ -90,6 +90,22 @@ export function getDistanceM(from: LatLng, to: LatLng): number {
   return getArcLengthM(toVector(from), toVector(to));
 }
 
+export function interpolatePosition(
+  from: LatLng,
+  to: LatLng,
+  fraction: number,
+): LatLng {
+  const start = toVector(from);
+  const end = toVector(to);
+  return toLatLng(
+    moveAlongArc(
+      start,
+      getTangent(start, end),
+      getArcLengthM(start, end) * fraction,
+    ),
+  );
+}
+
 /** `bearingDeg` is clockwise from north. */
 export function movePosition(
   origin: LatLng,

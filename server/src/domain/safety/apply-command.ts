@@ -14,8 +14,9 @@ import type {
 const MAX_COMMAND_KEYS = 32;
 
 function getCommandKey(command: TravellerCommand): string {
-  if (command.type === 'checkIn')
+  if (command.type === 'checkIn') {
     return `${command.outcome}:${command.sequenceNumber}`;
+  }
   return command.type === 'alert' || command.type === 'resolve'
     ? `${command.type}:${command.id}`
     : command.type;
@@ -73,15 +74,22 @@ export function applyCommand(
   nowMs: number,
 ): Decision {
   const unchanged: Decision = { safety, events: [], messages: [] };
-  if (!isOpenState(safety.state)) return unchanged;
+  if (!isOpenState(safety.state)) {
+    return unchanged;
+  }
 
   const now = toTimestamp(nowMs);
-  if (command.type === 'checkInTimeout') return expireCheckIn(unchanged, now);
-  if (command.type === 'noSignal')
+  if (command.type === 'checkInTimeout') {
+    return expireCheckIn(unchanged, now);
+  }
+  if (command.type === 'noSignal') {
     return escalateJourney(unchanged, 'noSignal', now);
+  }
 
   const key = getCommandKey(command);
-  if (safety.commandKeys.includes(key)) return unchanged;
+  if (safety.commandKeys.includes(key)) {
+    return unchanged;
+  }
 
   // A future occurredAt would make an alert unresolvable or suspend detection.
   const occurredAt = toTimestamp(
@@ -92,7 +100,9 @@ export function applyCommand(
     { ...command, occurredAt },
     now,
   );
-  if (decision === unchanged) return unchanged;
+  if (decision === unchanged) {
+    return unchanged;
+  }
   const commandKeys = [...safety.commandKeys, key].slice(-MAX_COMMAND_KEYS);
   return addChange(decision, { safety: { commandKeys } });
 }

@@ -22,7 +22,9 @@ function isNewCheckIn(
   safety: SafetyState,
   { sequenceNumber, openedAt }: CheckIn,
 ): boolean {
-  if (sequenceNumber > safety.lastSequenceNumber) return true;
+  if (sequenceNumber > safety.lastSequenceNumber) {
+    return true;
+  }
   // An offline phone can reuse the number of a check-in that only the server
   // saw. If "I'm safe" closed that one, the phone's later one still counts.
   return (
@@ -57,7 +59,9 @@ function answerOk(
 ): Decision {
   const { alert, pendingCheckIn, answeredSequenceNumber, answeredAt } =
     decision.safety;
-  if (sequenceNumber <= answeredSequenceNumber) return decision;
+  if (sequenceNumber <= answeredSequenceNumber) {
+    return decision;
+  }
 
   const answered = addChange(decision, {
     safety: {
@@ -66,12 +70,12 @@ function answerOk(
     },
     events: [{ type: 'checkInOk', at: occurredAt }],
   });
-  const unansweredNumber =
-    pendingCheckIn?.sequenceNumber ?? alert?.missedSequenceNumber;
-  if (!unansweredNumber || sequenceNumber < unansweredNumber) return answered;
-  return alert
-    ? resolveAlert(answered, occurredAt)
-    : addTransition(answered, 'answerOk');
+  if (alert?.missedSequenceNumber === sequenceNumber) {
+    return resolveAlert(answered, occurredAt);
+  }
+  return pendingCheckIn && pendingCheckIn.sequenceNumber <= sequenceNumber
+    ? addTransition(answered, 'answerOk')
+    : answered;
 }
 
 function answerHelp(
@@ -129,8 +133,9 @@ export function applyCheckInCommand(
 
 export function expireCheckIn(decision: Decision, now: string): Decision {
   const { pendingCheckIn } = decision.safety;
-  if (!pendingCheckIn || isBefore(now, pendingCheckIn.deadlineAt))
+  if (!pendingCheckIn || isBefore(now, pendingCheckIn.deadlineAt)) {
     return decision;
+  }
   const { reason, deadlineAt, sequenceNumber } = pendingCheckIn;
   return escalateJourney(decision, reason, deadlineAt, sequenceNumber);
 }

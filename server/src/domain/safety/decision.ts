@@ -44,7 +44,9 @@ export function addTransition(
   change: Change = {},
 ): Decision {
   const state = TRANSITIONS[decision.safety.state][trigger];
-  if (!state) return decision;
+  if (!state) {
+    return decision;
+  }
   return addChange(decision, {
     ...change,
     safety: { state, pendingCheckIn: null, alert: null, ...change.safety },
