@@ -1,3 +1,7 @@
 export type { MessageContent } from './message-content.ts';
-export { type RenderedMessage, renderMessage } from './render-message.ts';
+export {
+  formatCoordinates,
+  type RenderedMessage,
+  renderMessage,
+} from './render-message.ts';
 export { REPLY_TEXTS, renderSignInCode } from './wording.ts';

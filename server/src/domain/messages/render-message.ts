@@ -34,7 +34,10 @@ const CAUSE_PHRASES: Record<AlertCause, string> = {
   noSignal: 'there is no signal from their phone',
 };
 
-function formatCoordinates({ lat, lng }: LatLng, separator: string): string {
+export function formatCoordinates(
+  { lat, lng }: LatLng,
+  separator = ', ',
+): string {
   return `${lat.toFixed(5)}${separator}${lng.toFixed(5)}`;
 }
 
@@ -50,7 +53,7 @@ function formatPosition({ position, occurredAt }: AlertContent): string | null {
     ageMs < MINUTE_MS
       ? `${Math.floor(ageMs / SECOND_MS)} sec`
       : `${Math.floor(ageMs / MINUTE_MS)} min`;
-  return `${formatCoordinates(position, ', ')} (within ${Math.ceil(position.accuracyM)} m, ${age} old)`;
+  return `${formatCoordinates(position)} (within ${Math.ceil(position.accuracyM)} m, ${age} old)`;
 }
 
 function getAlertValues(alert: AlertContent): PlaceholderValues {

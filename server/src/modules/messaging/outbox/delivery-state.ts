@@ -6,7 +6,8 @@ const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
 /** Applies to WhatsApp, which has a fallback, and to automatic replies. */
 const MAX_ATTEMPT_COUNT = 3;
-const SMS_RETRY_PERIOD_MS = DAY_MS;
+/** A message states a time but no date, so an older one would mislead. */
+const MESSAGE_LIFETIME_MS = DAY_MS;
 
 /** A status is only ever replaced by one of a higher rank. */
 const STATUS_RANKS: Record<RecipientStatus, number> = {
@@ -32,7 +33,14 @@ function finishSending(
   };
 }
 
-function canFallBackToSms(message: DeliveryState): boolean {
+function isObsolete(message: DeliveryState, now: Date): boolean {
+  return (
+    message.isCancelled ||
+    now >= addMilliseconds(message.createdAt, MESSAGE_LIFETIME_MS)
+  );
+}
+
+function canFallBackToSms(message: DeliveryState, now: Date): boolean {
   // Once the provider has accepted a message, later ones no longer wait for it.
   // An SMS could then deliver an alert after its resolution, or the reverse.
   const wouldBreakOrder =
@@ -42,14 +50,14 @@ function canFallBackToSms(message: DeliveryState): boolean {
   return (
     message.channel === 'whatsapp' &&
     message.kind !== 'reply' &&
-    !message.isCancelled &&
+    !isObsolete(message, now) &&
     !wouldBreakOrder
   );
 }
 
 function applyFailure(message: DeliveryState, now: Date): DeliveryState {
   const failedMessage = finishSending(message, 'failed');
-  return canFallBackToSms(message)
+  return canFallBackToSms(message, now)
     ? {
         ...failedMessage,
         channel: 'sms',
@@ -62,12 +70,12 @@ function applyFailure(message: DeliveryState, now: Date): DeliveryState {
 }
 
 function canRetry(message: DeliveryState, now: Date): boolean {
-  if (message.isCancelled) {
-    return false;
-  }
-  return message.channel === 'whatsapp' || message.kind === 'reply'
-    ? message.attemptCount < MAX_ATTEMPT_COUNT
-    : now < addMilliseconds(message.createdAt, SMS_RETRY_PERIOD_MS);
+  const hasAttemptLimit =
+    message.channel === 'whatsapp' || message.kind === 'reply';
+  return (
+    !isObsolete(message, now) &&
+    (!hasAttemptLimit || message.attemptCount < MAX_ATTEMPT_COUNT)
+  );
 }
 
 function applyTransientFailure(

@@ -1,12 +1,16 @@
 import { sql } from 'kysely';
+import { addMilliseconds } from '../../../clock.ts';
 import type { Database } from '../../../database/connection.ts';
-import type { Channel } from '../../../domain/index.ts';
+import { type Channel, DAY_MS } from '../../../domain/index.ts';
 import type { OutgoingMessage } from '../message-sender.ts';
 import type {
   DeliveryState,
   OutboxKind,
   OutboxTemplate,
 } from './outbox.types.ts';
+
+/** The longest time for which a provider repeats a status report. */
+const MESSAGE_RETENTION_MS = 7 * DAY_MS;
 
 export interface NewMessageRow {
   journeyId: string | null;
@@ -160,16 +164,17 @@ export async function findOldestUnsentAlertTime(
   return createdAt;
 }
 
-/** Deletes up to `limit` finished messages created before `cutoff`, and returns their count. */
-export async function deleteFinishedMessages(
+/** Deletes up to `limit` finished messages past their retention, and returns their count. */
+export async function deleteExpiredMessages(
   database: Database,
-  cutoff: Date,
+  now: Date,
   limit: number,
 ): Promise<number> {
+  const cutoff = addMilliseconds(now, -MESSAGE_RETENTION_MS);
   const { numAffectedRows } = await sql`
     delete from outbound_messages where id = any(array(
       select id from outbound_messages
-      where created_at < ${cutoff} and next_attempt_at is null
+      where created_at <= ${cutoff} and next_attempt_at is null
       limit ${limit}
       for update skip locked
     ))
