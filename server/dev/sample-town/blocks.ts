@@ -57,9 +57,9 @@ export function subdivideDistricts(
     const block = {
       polygon,
       zone: getZone(plan, getCentre(polygon)),
-      site: findSite(polygon),
+      site: SITES.find(({ position }) => containsPoint(polygon, position)),
     };
-    const cutAxis = block.site ? undefined : findCutAxis(plan, block);
+    const cutAxis = fitsSite(block) ? undefined : findCutAxis(plan, block);
     if (!cutAxis) {
       blocks.push(block);
       continue;
@@ -82,11 +82,11 @@ export function subdivideDistricts(
   };
 }
 
-function findSite(polygon: Polygon): Site | undefined {
-  return SITES.find(
-    ({ position, radiusM }) =>
-      containsPoint(polygon, position) &&
-      polygon.every(point => getDistance(point, getCentre(polygon)) < radiusM),
+function fitsSite({ polygon, site }: Block): boolean {
+  const centre = getCentre(polygon);
+  return (
+    site !== undefined &&
+    polygon.every(point => getDistance(point, centre) < site.radiusM)
   );
 }
 
