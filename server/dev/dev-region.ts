@@ -1,13 +1,14 @@
 import path from 'node:path';
+import { sql } from 'kysely';
 import type { ServerContext } from '../src/context.ts';
+import type { Database } from '../src/database/connection.ts';
 import type { LatLng } from '../src/domain/index.ts';
 import { loadWorldTowns } from '../src/modules/places/load-world-towns.ts';
 import {
   importRegion,
   isActiveRegionFile,
 } from '../src/region-import/import-region.ts';
-import { sql } from 'kysely';
-import type { Database } from '../src/database/connection.ts';
+import { withProgressDisplay } from '../src/region-import/progress-display.ts';
 import { writeSampleTown } from './sample-town/sample-town.ts';
 
 async function resolveRegionFile(
@@ -36,7 +37,9 @@ export async function prepareMapData(
   const filePath = await resolveRegionFile(config.DATA_DIRECTORY, regionFile);
   if (!(await isActiveRegionFile(dependencies, filePath))) {
     console.log(`Importing ${path.basename(filePath)}. This happens once.`);
-    await importRegion(dependencies, filePath);
+    await withProgressDisplay(onProgress =>
+      importRegion(dependencies, filePath, onProgress),
+    );
   }
   await loadWorldTowns(database);
 }

@@ -8,6 +8,7 @@ import {
   MESSAGE_STATUSES,
   SECOND_MS,
 } from '../src/domain/index.ts';
+import { idParamsSchema } from '../src/schemas/common.schema.ts';
 import { requirePhoneE164 } from '../src/schemas/user-input.ts';
 import type { Services } from '../src/services.ts';
 import type { FakeClock } from '../test/support/fake-clock.ts';
@@ -44,6 +45,19 @@ const registerDevRoutes: FastifyPluginAsyncTypebox<DevRouteOptions> = async (
   }));
 
   app.get('/dev/messages', () => ({ messages: messageSender.messages }));
+
+  app.get(
+    '/dev/journeys/:id/points',
+    { schema: { params: idParamsSchema } },
+    async ({ params }) => ({
+      points: await services.context.database
+        .selectFrom('locationPoints')
+        .select('recordedAt')
+        .where('journeyId', '=', params.id)
+        .orderBy('recordedAt')
+        .execute(),
+    }),
+  );
 
   app.post(
     '/dev/inbound',

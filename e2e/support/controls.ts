@@ -1,0 +1,9 @@
+import type { Page } from '@playwright/test';
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function openTab(page: Page, name: 'Home' | 'People' | 'Settings') {
+  return page.getByRole('tab', { name }).click();
+}
