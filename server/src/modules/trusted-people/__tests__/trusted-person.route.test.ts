@@ -1,0 +1,132 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { buildTestApp } from '../../../../test/support/test-app.ts';
+import {
+  createTrustedPerson,
+  createUser,
+  generatePhoneNumber,
+  type TestUser,
+} from '../../../../test/support/user.factory.ts';
+
+const INPUT = { name: 'Jo', phoneNumber: '+447700900456', channel: 'whatsapp' };
+
+let user: TestUser;
+
+beforeEach(async () => {
+  user = await createUser(await buildTestApp());
+});
+
+function addPerson(fields = {}) {
+  return user.sendRequest('POST', '/trusted-people', { ...INPUT, ...fields });
+}
+
+async function listPeople() {
+  return (await user.sendRequest('GET', '/trusted-people')).json()
+    .trustedPeople;
+}
+
+describe('POST /trusted-people', () => {
+  it('adds an active person', async () => {
+    await addPerson();
+
+    expect(await listPeople()).toMatchObject([
+      {
+        name: 'Jo',
+        phoneE164: '+447700900456',
+        channel: 'whatsapp',
+        optedOut: false,
+        optedOutAt: null,
+      },
+    ]);
+  });
+
+  it('normalizes a pasted number', async () => {
+    const response = await addPerson({
+      phoneNumber: '\u202A+44 (0)7700 900-456\u202C',
+    });
+
+    expect(response.json().phoneE164).toBe('+447700900456');
+  });
+
+  it('refuses an invalid number', async () => {
+    expect((await addPerson({ phoneNumber: '12ab' })).json().code).toBe(
+      'invalidPhoneNumber',
+    );
+  });
+
+  it("refuses the user's own number", async () => {
+    expect((await addPerson({ phoneNumber: user.phoneE164 })).json().code).toBe(
+      'ownPhoneNumber',
+    );
+  });
+
+  it('refuses another spelling of a listed number', async () => {
+    await addPerson({ phoneNumber: '+52 55 1234 5678' });
+
+    expect(
+      (await addPerson({ phoneNumber: '+52 1 55 1234 5678' })).json().code,
+    ).toBe('duplicatePhoneNumber');
+  });
+
+  it.each([
+    [40, 201],
+    [41, 400],
+  ])(
+    'answers a name of %i characters with %i',
+    async (characterCount, statusCode) => {
+      expect(
+        (await addPerson({ name: '🙂'.repeat(characterCount) })).statusCode,
+      ).toBe(statusCode);
+    },
+  );
+
+  it('stores 10 of 15 people added in parallel', async () => {
+    await Promise.all(
+      Array.from({ length: 15 }, () =>
+        addPerson({ phoneNumber: generatePhoneNumber() }),
+      ),
+    );
+
+    expect(await listPeople()).toHaveLength(10);
+  });
+});
+
+describe('PUT /trusted-people/:id', () => {
+  it('changes a person without reordering the list', async () => {
+    const person = await createTrustedPerson(user);
+    await createTrustedPerson(user, { name: 'Sam' });
+
+    await user.sendRequest('PUT', `/trusted-people/${person.id}`, {
+      name: 'Zoe',
+      phoneNumber: person.phoneE164,
+      channel: 'sms',
+    });
+
+    expect(await listPeople()).toMatchObject([
+      { name: 'Zoe', channel: 'sms' },
+      { name: 'Sam' },
+    ]);
+  });
+
+  it("refuses another person's number", async () => {
+    await addPerson();
+    const person = await createTrustedPerson(user);
+
+    const response = await user.sendRequest(
+      'PUT',
+      `/trusted-people/${person.id}`,
+      INPUT,
+    );
+
+    expect(response.json().code).toBe('duplicatePhoneNumber');
+  });
+});
+
+describe('DELETE /trusted-people/:id', () => {
+  it('removes the person', async () => {
+    const person = await createTrustedPerson(user);
+
+    await user.sendRequest('DELETE', `/trusted-people/${person.id}`);
+
+    expect(await listPeople()).toEqual([]);
+  });
+});
