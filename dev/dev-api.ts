@@ -19,6 +19,8 @@ export interface DevEnvironment {
 export interface DevApi {
   getEnvironment(): Promise<DevEnvironment>;
   listMessages(): Promise<RecordedMessage[]>;
+  /** The `recordedAt` of each stored point, oldest first. */
+  listPointTimes(journeyId: string): Promise<string[]>;
   getSignInCode(phoneE164: string): Promise<string>;
   sendReply(from: string, channel: Channel, text: string): Promise<void>;
   setDeliveryStatus(
@@ -50,6 +52,12 @@ export function createDevApi(apiUrl: string): DevApi {
         axios.get<Pick<DevEnvironment, 'styleUrls'>>(`${apiUrl}/map/config`),
       ]);
       return { apiUrl, ...account.data, styleUrls: map.data.styleUrls };
+    },
+    async listPointTimes(journeyId) {
+      const { data } = await client.get<{ points: { recordedAt: string }[] }>(
+        `/journeys/${journeyId}/points`,
+      );
+      return data.points.map(({ recordedAt }) => recordedAt);
     },
     async getSignInCode(phoneE164) {
       const messages = await listMessages();
