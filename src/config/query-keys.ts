@@ -1,6 +1,7 @@
 import type { LatLng, PlaceSearch, RouteRequest } from '../core/api/api.types';
 
 export const queryKeys = {
+  user: ['user'],
   permissions: ['permissions'],
   currentFix: ['currentFix'],
   trustedPeople: ['trustedPeople'],

@@ -57,7 +57,7 @@ export interface FakeServer {
 const replyNotFound: RequestHandler = () =>
   buildErrorReply(404, 'notFound', "We couldn't find that.");
 
-function settleRequest(
+export function settleRequest(
   config: InternalAxiosRequestConfig,
   reply: Reply,
 ): AxiosResponse {

@@ -1,5 +1,5 @@
 import type { JourneyStatus } from '../../../core/api/api.types';
-import { type AlertCause, isOpenState } from '../../../core/domain';
+import { type AlertCause, isBefore, isOpenState } from '../../../core/domain';
 import { extractConfirmedStatus, type JourneyRecord } from './journey-record';
 import {
   isAlertCommand,
@@ -68,10 +68,15 @@ export function confirmCommand(
     return;
   }
   record.commands = record.commands.filter(({ id }) => id !== command.id);
-  if (
+  const isHelpRequest =
     command.type === 'alert' ||
-    (command.type === 'checkIn' && command.outcome === 'help')
+    (command.type === 'checkIn' && command.outcome === 'help');
+  // A later alert time means that the server also escalated while the command was unsent.
+  if (
+    isHelpRequest &&
+    status.alert &&
+    !isBefore(command.occurredAt, status.alert.occurredAt)
   ) {
-    record.ownAlertAt = status.alert?.occurredAt ?? null;
+    record.ownAlertAt = status.alert.occurredAt;
   }
 }

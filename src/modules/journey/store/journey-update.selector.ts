@@ -21,7 +21,7 @@ const UPDATES = {
     title: 'Your alert was not sent',
     body: 'Open Waylight to text or call your people.',
   },
-  alertFromOtherDevice: {
+  alertRaisedElsewhere: {
     title: 'Your people were alerted',
     body: "If you're safe, open Waylight and tell them.",
   },
@@ -55,8 +55,8 @@ const UPDATES = {
 type UpdateName = keyof typeof UPDATES;
 
 const CAUSE_UPDATES: Record<AlertCause, UpdateName> = {
-  manual: 'alertFromOtherDevice',
-  help: 'alertFromOtherDevice',
+  manual: 'alertRaisedElsewhere',
+  help: 'alertRaisedElsewhere',
   stop: 'checkInMissed',
   offRoute: 'checkInMissed',
   overdue: 'checkInMissed',
