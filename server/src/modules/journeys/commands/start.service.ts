@@ -82,7 +82,7 @@ async function selectRecipients(
   return recipients;
 }
 
-function buildJourney(
+export function buildJourney(
   key: JourneyKey,
   request: StartJourneyRequest,
   route: PlannedRoute,
