@@ -5,6 +5,9 @@ import path from 'node:path';
 
 /** Builds the live page and the preview, and serves the preview at `PREVIEW_URL`. */
 export default async function servePreview() {
+  if (!process.env.SERVER_URL) {
+    execFileSync('npm', ['run', 'build:live-page'], { cwd: 'server' });
+  }
   const { build, preview } = await import('vite');
   const outputDirectory = await mkdtemp(
     path.join(tmpdir(), 'waylight-preview-'),

@@ -1,4 +1,5 @@
 import { TypeBoxValidatorCompiler } from '@fastify/type-provider-typebox';
+import { fastifyWebsocket } from '@fastify/websocket';
 import {
   fastify,
   type FastifyBaseLogger,
@@ -8,6 +9,7 @@ import {
 import { signInRoutes, signOutRoutes } from './modules/auth/auth.route.ts';
 import { healthRoutes } from './modules/health/health.route.ts';
 import { journeyRoutes } from './modules/journeys/journey.route.ts';
+import { livePageRoutes } from './modules/live-page/live-page.route.ts';
 import { kannelWebhookRoutes } from './modules/messaging/kannel/kannel-webhook.route.ts';
 import type { ProviderSettings } from './modules/messaging/provider-settings.schema.ts';
 import { whatsAppWebhookRoutes } from './modules/messaging/whatsapp/whatsapp-webhook.route.ts';
@@ -34,6 +36,7 @@ import { securityHeadersPlugin } from './plugins/security-headers.plugin.ts';
 import type { Services } from './services.ts';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
+const MAX_SOCKET_MESSAGE_BYTES = 1024;
 
 async function registerPrivateRoutes(
   app: FastifyInstance,
@@ -56,6 +59,7 @@ async function registerPublicRoutes(
 ): Promise<void> {
   const { context, pushGateway } = services;
   await app.register(signInRoutes, services);
+  await app.register(livePageRoutes, services);
   await app.register(shareLinkRoutes, services);
   await app.register(selfieLinkRoutes, services);
   await app.register(pushRoutes, { database: context.database, pushGateway });
@@ -79,6 +83,10 @@ export async function buildApp(
   });
   app.setValidatorCompiler(TypeBoxValidatorCompiler);
 
+  // At the root, so that it also closes an upgrade request to any other route.
+  await app.register(fastifyWebsocket, {
+    options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
+  });
   await app.register(errorHandlerPlugin);
   await app.register(securityHeadersPlugin, { config });
   await app.register(requestLimitPlugin, { config });

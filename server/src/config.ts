@@ -11,6 +11,7 @@ export const configSchema = Type.Object({
   PORT: Type.Integer({ minimum: 0, maximum: 65535, default: 3000 }),
   PUBLIC_URL: Type.Optional(Type.String({ pattern: '^https?://[^/]+/?$' })),
   DATA_DIRECTORY: Type.String({ default: 'data' }),
+  LIVE_PAGE_DIRECTORY: Type.String({ default: 'dist/live-page' }),
   TRUSTED_PROXIES: Type.Optional(Type.String()),
   REQUESTS_PER_MINUTE: Type.Integer({ minimum: 1, default: 3000 }),
   MESSAGE_TIMEOUT_MS: Type.Integer({ minimum: 1, default: 8000 }),

@@ -1,11 +1,10 @@
-import { fastifyWebsocket, type WebSocket } from '@fastify/websocket';
+import type { WebSocket } from '@fastify/websocket';
 import type { FastifyPluginAsync } from 'fastify';
 import type { Database } from '../../database/connection.ts';
 import { hashToken } from '../../tokens.ts';
 import { findSessionUserId } from '../auth/session.repository.ts';
 import type { PushGateway, PushListener } from './push-gateway.ts';
 
-const MAX_MESSAGE_SIZE_BYTES = 1_024;
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 /** Shorter than the 60 s idle timeout that most reverse proxies default to. */
 const PING_INTERVAL_MS = 30_000;
@@ -53,10 +52,6 @@ export const pushRoutes: FastifyPluginAsync<PushRouteOptions> = async (
   app,
   options,
 ) => {
-  await app.register(fastifyWebsocket, {
-    options: { maxPayload: MAX_MESSAGE_SIZE_BYTES },
-  });
-
   app.get(
     '/push',
     {
