@@ -1,13 +1,11 @@
+import { randomInt } from 'node:crypto';
 import axios from 'axios';
 import type { DevApi } from '../../dev/dev-api';
 import type { TrustedPerson, User } from '../../src/core/api/api.types';
 
-let phoneNumberCount = 200;
-
-/** Unique within a worker, and so within its server. */
+/** Random, so that test runs can share a server. */
 export function generatePhoneNumber() {
-  phoneNumberCount += 1;
-  return `+4477009${String(phoneNumberCount).padStart(5, '0')}`;
+  return `+447${randomInt(100_000_000, 1_000_000_000)}`;
 }
 
 export type Account = Awaited<ReturnType<typeof createAccount>>;
