@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
 import { useHardwareBack } from '../../../shared/hooks/use-hardware-back.hook';
@@ -41,13 +41,13 @@ export function CheckInGate({ children }: PropsWithChildren): ReactElement {
         >
           <StatusBar barStyle="light-content" />
           <ColorSchemeOverride value="dark">
-            <BottomSheetModalProvider>
+            <PortalProvider>
               {checkIn ? (
                 <CheckInScreen checkIn={checkIn} />
               ) : (
                 <MissedCheckInScreen />
               )}
-            </BottomSheetModalProvider>
+            </PortalProvider>
           </ColorSchemeOverride>
         </View>
       )}

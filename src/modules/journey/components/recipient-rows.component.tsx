@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Recipient } from '../../../core/api/api.types';
+import type { JourneyRecipient } from '../../../core/api/api.types';
 import { Avatar, Badge, ListRow } from '../../../shared/components';
 import { spacing } from '../../../shared/theme';
 import { describeChannel, STATUS_BADGES } from '../utils/recipient.util';
@@ -8,7 +8,7 @@ import { describeChannel, STATUS_BADGES } from '../utils/recipient.util';
 export function RecipientRows({
   recipients,
 }: {
-  recipients: Recipient[];
+  recipients: JourneyRecipient[];
 }): ReactElement {
   return (
     <View role="list" aria-label="Message delivery">

@@ -1,4 +1,4 @@
-import type { Recipient } from '../../../core/api/api.types';
+import type { JourneyRecipient } from '../../../core/api/api.types';
 import type { MessageKind, RecipientStatus } from '../../../core/domain';
 import type { IconName } from '../../../shared/components';
 import { CHANNEL_DESCRIPTIONS } from '../../../shared/constants/channels.constant';
@@ -49,14 +49,14 @@ export function describeChannel({
   channel,
   hasSmsFallback,
   lastMessageStatus,
-}: Recipient): string {
+}: JourneyRecipient): string {
   return hasSmsFallback
     ? FALLBACK_TEXTS[lastMessageStatus]
     : CHANNEL_DESCRIPTIONS[channel].label;
 }
 
 /** The least advanced status among `activeRecipients`, as one line. */
-export function summarizeDelivery(activeRecipients: Recipient[]): {
+export function summarizeDelivery(activeRecipients: JourneyRecipient[]): {
   icon: IconName;
   tone: Tone;
   text: string;
@@ -68,6 +68,13 @@ export function summarizeDelivery(activeRecipients: Recipient[]): {
   );
   const failedCount = statuses.filter(status => status === 'failed').length;
 
+  if (statuses.length === 0) {
+    return {
+      icon: 'warning',
+      tone: 'warning',
+      text: 'Nobody can get your messages',
+    };
+  }
   if (failedCount > 0) {
     return {
       icon: 'warning',

@@ -26,7 +26,9 @@ export function ArrivalScreen({
   const { haptics } = useAdapters();
   const isNarrow = useIsNarrow();
 
-  useEffect(() => haptics.playFeedback('success'), [haptics]);
+  useEffect(() => {
+    haptics.playFeedback('success');
+  }, [haptics]);
 
   return (
     <Screen>
