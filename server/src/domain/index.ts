@@ -7,6 +7,9 @@ export { getOverdueAtMs } from './detection/overdue-rule.ts';
 export { selectUsablePoints, shouldSamplePoint } from './detection/points.ts';
 export * from './disclaimer.ts';
 export * from './enums.ts';
+export * from './format/distance.ts';
+export * from './format/text-direction.ts';
+export * from './format/time.ts';
 export * from './geometry/route-match.ts';
 export {
   getPositionAlongRoute,

@@ -1,3 +1,6 @@
+/** The decimal places of a stored or shared encoded polyline. */
+export const POLYLINE_PRECISION = 6;
+
 export interface LatLng {
   lat: number;
   lng: number;

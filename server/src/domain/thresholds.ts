@@ -45,6 +45,7 @@ export const NO_SIGNAL_WARNING_MS = 8 * MINUTE_MS;
 /** A process skips the no-signal rule for this long after its start or a failed poll. */
 export const NO_SIGNAL_SUSPENSION_MS = MINUTE_MS;
 
+export const LOW_BATTERY_LEVEL = 0.2;
 export const ALERT_HOLD_DURATION_MS = SECOND_MS;
 export const SELFIE_WAIT_MS = 2 * MINUTE_MS;
 export const SELFIE_RETENTION_MS = DAY_MS;

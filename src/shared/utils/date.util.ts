@@ -1,15 +1,7 @@
 /** An ISO 8601 string, or milliseconds since the Unix epoch. */
 type Timestamp = string | number;
 
-/** "23:42" or "11:42 PM". In this file `locale` defaults to the device's. */
-export function formatTime(timestamp: Timestamp, locale?: string): string {
-  return new Date(timestamp).toLocaleTimeString(locale, {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
-}
-
-/** "Thursday 7 January". */
+/** "Thursday 7 January". In this file `locale` defaults to the device's. */
 export function formatLongDate(timestamp: Timestamp, locale?: string): string {
   return new Date(timestamp).toLocaleDateString(locale, {
     weekday: 'long',
@@ -43,15 +35,4 @@ export function formatRelativeDate(
     month: 'short',
     year: date.getFullYear() === today.getFullYear() ? undefined : 'numeric',
   });
-}
-
-/** "18 min" or "1 h 5 min". A shorter duration gives "1 min". */
-export function formatDuration(durationS: number): string {
-  const totalMinutes = Math.max(1, Math.round(durationS / 60));
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
-  if (hours === 0) {
-    return `${minutes} min`;
-  }
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }

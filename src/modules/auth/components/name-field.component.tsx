@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { parseName } from '../../../core/domain';
+import { isolateName, parseName } from '../../../core/domain';
 import { FormField } from '../../../shared/components';
 import { nameRules } from '../../../shared/utils/form-rules.util';
-import { isolateName } from '../../../shared/utils/name.util';
 import type { NameForm } from '../hooks/use-name-form.hook';
 
 export function NameField({ form }: { form: NameForm }): ReactElement {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { formatPhoneNumber } from '../../../core/domain';
+import { formatPhoneNumber, isolateName } from '../../../core/domain';
 import {
   AppText,
   Avatar,
@@ -11,7 +11,6 @@ import {
   Sheet,
 } from '../../../shared/components';
 import { useAdapters } from '../../../shared/context/adapters.context';
-import { isolateName } from '../../../shared/utils/name.util';
 import { useAppSelector } from '../../../store/hooks';
 import { selectActiveRecipients } from '../store/journey.selector';
 import { reportLaunchFailure } from '../utils/launch-failure.util';

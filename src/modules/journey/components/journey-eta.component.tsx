@@ -4,12 +4,17 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import { MINUTE_MS, SECOND_MS, type LocationPoint } from '../../../core/domain';
+import {
+  formatDistance,
+  formatDuration,
+  formatTime,
+  isolateName,
+  type LocationPoint,
+  MINUTE_MS,
+  SECOND_MS,
+} from '../../../core/domain';
 import { AppText, Icon } from '../../../shared/components';
 import { createThemedStyles, radii, spacing } from '../../../shared/theme';
-import { formatDuration, formatTime } from '../../../shared/utils/date.util';
-import { formatDistance } from '../../../shared/utils/distance.util';
-import { isolateName } from '../../../shared/utils/name.util';
 import { useAppSelector } from '../../../store/hooks';
 import { useServerTime } from '../../sync/hooks/use-server-time.hook';
 import type { JourneyDetails } from '../store/journey-record';

@@ -1,10 +1,10 @@
 import {
+  type AlertCause,
+  formatTime,
   MINUTE_MS,
   NO_SIGNAL_TIMEOUT_MS,
-  type AlertCause,
 } from '../../../core/domain';
 import type { IconName } from '../../../shared/components';
-import { formatTime } from '../../../shared/utils/date.util';
 import { useAppSelector } from '../../../store/hooks';
 import { selectAlert } from '../store/delivery.selector';
 import { selectHasEveryRecipientFailed } from '../store/journey.selector';

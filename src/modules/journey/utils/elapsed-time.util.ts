@@ -1,5 +1,4 @@
-import { SECOND_MS } from '../../../core/domain';
-import { formatDuration } from '../../../shared/utils/date.util';
+import { formatDuration, SECOND_MS } from '../../../core/domain';
 
 export function formatElapsedTime(
   startedAt: string,

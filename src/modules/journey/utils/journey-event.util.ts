@@ -1,14 +1,14 @@
 import type { JourneyDetail, JourneyEvent } from '../../../core/api/api.types';
 import {
+  isolateName,
+  type JourneyEventType,
   MINUTE_MS,
   NO_SIGNAL_TIMEOUT_MS,
   STOP_DURATION_MS,
-  type JourneyEventType,
 } from '../../../core/domain';
 import type { IconName } from '../../../shared/components';
 import { CHANNEL_DESCRIPTIONS } from '../../../shared/constants/channels.constant';
 import type { Tone } from '../../../shared/theme';
-import { isolateName } from '../../../shared/utils/name.util';
 import { formatRecipientNames } from './recipient.util';
 import { EMPTY_VEHICLE } from './vehicle.util';
 

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import type { PlaceResult } from '../../../core/api/api.types';
-import type { Place } from '../../../core/domain';
+import { formatDistance, type Place } from '../../../core/domain';
 import {
   AppText,
   IconCircle,
   ListCard,
   ListRow,
 } from '../../../shared/components';
-import { formatDistance } from '../../../shared/utils/distance.util';
 import { PLACE_CATEGORY_ICONS } from '../utils/place-category.util';
 
 interface PlaceListProps {

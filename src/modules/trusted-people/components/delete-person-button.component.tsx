@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../../app/services.context';
 import { queryKeys } from '../../../config/query-keys';
 import type { TrustedPerson } from '../../../core/api/api.types';
+import { isolateName } from '../../../core/domain';
 import { Button, ConfirmationSheet } from '../../../shared/components';
 import { useConfirmation } from '../../../shared/hooks/use-confirmation.hook';
-import { isolateName } from '../../../shared/utils/name.util';
 import { showToast } from '../../../shared/utils/toast.util';
 
 interface DeletePersonButtonProps {

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { isolateName } from '../../../../core/domain';
 import { AppText, Screen } from '../../../../shared/components';
 import { useAdapters } from '../../../../shared/context/adapters.context';
 import { useIsNarrow } from '../../../../shared/hooks/use-is-narrow.hook';
-import { isolateName } from '../../../../shared/utils/name.util';
 import type { ArrivalView } from '../../store/delivery.selector';
 import type { JourneyDetails } from '../../store/journey-record';
 import { formatElapsedTime } from '../../utils/elapsed-time.util';

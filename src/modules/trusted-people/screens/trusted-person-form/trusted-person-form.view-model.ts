@@ -8,11 +8,11 @@ import type {
   TrustedPersonInput,
 } from '../../../../core/api/api.types';
 import {
-  formatPhoneNumber,
-  normalizeText,
   type Channel,
+  formatPhoneNumber,
+  isolateName,
+  normalizeText,
 } from '../../../../core/domain';
-import { isolateName } from '../../../../shared/utils/name.util';
 import { describePhoneNumber } from '../../../../shared/utils/phone-number.util';
 import { showToast } from '../../../../shared/utils/toast.util';
 

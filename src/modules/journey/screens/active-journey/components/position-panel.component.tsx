@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { formatCoordinates } from '../../../../../core/domain';
+import { formatCoordinates, formatDistance } from '../../../../../core/domain';
 import { EmptyState } from '../../../../../shared/components';
-import { formatDistance } from '../../../../../shared/utils/distance.util';
 import { useAppSelector } from '../../../../../store/hooks';
 import { selectPosition } from '../../../store/progress.selector';
 

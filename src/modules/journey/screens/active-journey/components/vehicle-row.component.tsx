@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { isolateName } from '../../../../../core/domain';
 import {
   AppText,
   Card,
@@ -8,7 +9,6 @@ import {
   ListRow,
 } from '../../../../../shared/components';
 import { spacing } from '../../../../../shared/theme';
-import { isolateName } from '../../../../../shared/utils/name.util';
 import type { JourneyDetails } from '../../../store/journey-record';
 import { MODE_APPEARANCES } from '../../../utils/journey-mode.util';
 import { EMPTY_VEHICLE } from '../../../utils/vehicle.util';

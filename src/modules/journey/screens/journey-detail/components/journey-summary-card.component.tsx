@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { JourneyDetail } from '../../../../../core/api/api.types';
+import { formatDistance, formatTime } from '../../../../../core/domain';
 import {
   AppText,
   Card,
@@ -8,8 +9,6 @@ import {
   ListRow,
 } from '../../../../../shared/components';
 import { createThemedStyles, spacing } from '../../../../../shared/theme';
-import { formatTime } from '../../../../../shared/utils/date.util';
-import { formatDistance } from '../../../../../shared/utils/distance.util';
 import { MapPreview } from '../../../../places/components/map-preview.component';
 import { OutcomeBadge } from '../../../components/outcome-badge.component';
 import { formatElapsedTime } from '../../../utils/elapsed-time.util';

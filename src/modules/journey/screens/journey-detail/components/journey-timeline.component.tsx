@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { JourneyDetail } from '../../../../../core/api/api.types';
+import { formatTime } from '../../../../../core/domain';
 import { AppText, IconCircle } from '../../../../../shared/components';
 import { useIsNarrow } from '../../../../../shared/hooks/use-is-narrow.hook';
 import { createThemedStyles, spacing } from '../../../../../shared/theme';
-import { formatTime } from '../../../../../shared/utils/date.util';
 import { describeEvent } from '../../../utils/journey-event.util';
 
 export function JourneyTimeline({

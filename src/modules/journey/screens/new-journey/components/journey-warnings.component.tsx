@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import {
   isAtDestination,
+  LOW_BATTERY_LEVEL,
   MINUTE_MS,
   NO_SIGNAL_TIMEOUT_MS,
 } from '../../../../../core/domain';
@@ -8,8 +9,6 @@ import { Banner } from '../../../../../shared/components';
 import { NoRouteBanner } from '../../../components/no-route-banner.component';
 import { PermissionBanners } from '../../../components/permission-banners.component';
 import type { NewJourneyViewModel } from '../new-journey.view-model';
-
-const LOW_BATTERY_LEVEL = 0.2;
 
 type JourneyWarningsProps = Pick<
   NewJourneyViewModel,

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import {
-  MINUTE_MS,
-  SECOND_MS,
+  formatDistance,
+  formatDuration,
+  formatTime,
   type JourneyMode,
+  MINUTE_MS,
   type PlannedRoute,
+  SECOND_MS,
 } from '../../../../../core/domain';
 import {
   AppText,
@@ -11,11 +14,6 @@ import {
   IconCircle,
   ListRow,
 } from '../../../../../shared/components';
-import {
-  formatDuration,
-  formatTime,
-} from '../../../../../shared/utils/date.util';
-import { formatDistance } from '../../../../../shared/utils/distance.util';
 import { MapPreview } from '../../../../places/components/map-preview.component';
 import { pickCoordinates } from '../../../../places/utils/place.util';
 import { useServerTime } from '../../../../sync/hooks/use-server-time.hook';

@@ -1,4 +1,5 @@
-import { formatDistance } from '../distance.util';
+import { expect, it } from 'vitest';
+import { formatDistance } from '../distance.ts';
 
 it.each([
   [12.4, 'en-IE', '12 m'],
