@@ -1,5 +1,5 @@
 import { createRoot } from 'react-dom/client';
-import { TextInput } from 'react-native';
+import { Dimensions, TextInput } from 'react-native';
 import { App } from '../src/app/app.component';
 import { createServices, type Services } from '../src/app/create-services';
 import { selectJourney } from '../src/modules/journey/store/journey.selector';
@@ -23,6 +23,11 @@ declare global {
 // The bottom sheet calls this function, which react-native-web lacks.
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => document.activeElement,
+});
+
+// react-native-web always reports fontScale 1; the large-text screenshots set data-font-scale.
+Dimensions.addEventListener('change', ({ window }) => {
+  window.fontScale = Number(document.body.dataset.fontScale ?? 1);
 });
 
 function getSimulatedJourney(): SimulatedJourney | null {
