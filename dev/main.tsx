@@ -33,19 +33,15 @@ Dimensions.addEventListener('change', ({ window }) => {
 function getSimulatedJourney(): SimulatedJourney | null {
   const state = services.store.getState();
   const journey = selectJourney(state);
-  return (
-    journey && {
-      ...journey,
-      routeGeometry: selectRoute(state)?.routeGeometry ?? [],
-    }
-  );
+  const route = selectRoute(state);
+  return journey && route && { ...route, mode: journey.mode };
 }
 
 async function runSimulation(): Promise<never> {
   while (true) {
     // A step fails while the server restarts; the next one tries again.
-    await Promise.allSettled([
-      simulator.simulateSecond(),
+    await Promise.all([
+      simulator.simulateSecond().catch(console.warn),
       new Promise(resolve => setTimeout(resolve, 1000)),
     ]);
   }
