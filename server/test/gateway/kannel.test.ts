@@ -33,16 +33,14 @@ it('sends a sign-in code as one GSM-7 segment', async () => {
 
   messaging.sendSignInCode(PHONE, '482913');
 
-  await expect
-    .poll(gateway.getMessages)
-    .toEqual([
-      {
-        to: PHONE,
-        text: renderSignInCode('482913'),
-        coding: 'gsm7',
-        segmentCount: 1,
-      },
-    ]);
+  await expect.poll(gateway.getMessages).toEqual([
+    {
+      to: PHONE,
+      text: renderSignInCode('482913'),
+      coding: 'gsm7',
+      segmentCount: 1,
+    },
+  ]);
 });
 
 it.each([

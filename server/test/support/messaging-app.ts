@@ -1,5 +1,3 @@
-import { TypeBoxValidatorCompiler } from '@fastify/type-provider-typebox';
-import { fastify } from 'fastify';
 import { expect, onTestFinished } from 'vitest';
 import type { ServerContext } from '../../src/context.ts';
 import {
@@ -9,7 +7,6 @@ import {
   type MessageKind,
   renderMessage,
 } from '../../src/domain/index.ts';
-import { kannelWebhookRoutes } from '../../src/modules/messaging/kannel/kannel-webhook.route.ts';
 import {
   createMessaging,
   type Messaging,
@@ -17,11 +14,10 @@ import {
 import { enqueueMessages } from '../../src/modules/messaging/outbox/outbox.service.ts';
 import { createProviderSender } from '../../src/modules/messaging/provider-sender.ts';
 import type { ProviderSettings } from '../../src/modules/messaging/provider-settings.schema.ts';
-import { whatsAppWebhookRoutes } from '../../src/modules/messaging/whatsapp/whatsapp-webhook.route.ts';
-import { errorHandlerPlugin } from '../../src/plugins/error-handler.plugin.ts';
 import { buildContent } from './message-content.factory.ts';
 import { startProviderStubs } from './provider-stubs.ts';
 import { insertRecipients, type RecipientRow } from './recipient.factory.ts';
+import { buildTestApp } from './test-app.ts';
 import { createTestContext } from './test-database.ts';
 import { buildWhatsAppWebhook } from './whatsapp-stub.ts';
 
@@ -124,21 +120,15 @@ export async function buildMessagingApp(
   const { whatsApp, kannel, ...stubs } = await startProviderStubs();
   const settings = { ...stubs.settings, ...options.providerSettings };
   const sender = createProviderSender(settings);
-  // Longer than a test, so that a slow machine causes no timeout.
-  const context = await createTestContext({
+  const { app, services, ...context } = await buildTestApp({
+    // As long as a test may take, so that a slow machine causes no timeout.
     settings: { MESSAGE_TIMEOUT_MS: 60_000, ...options.settings },
+    messageSender: sender,
+    providerSettings: settings,
   });
-  const messaging = createMessaging(context, sender);
-  const app = fastify({ loggerInstance: context.logger }).setValidatorCompiler(
-    TypeBoxValidatorCompiler,
-  );
-  await app.register(errorHandlerPlugin);
-  await app.register(whatsAppWebhookRoutes, { messaging, settings });
-  await app.register(kannelWebhookRoutes, { messaging, settings });
-  onTestFinished(async () => {
-    await app.close();
-    await Promise.all([messaging.dispatcher.stop(), stubs.close()]);
-  });
+  const { messaging } = services;
+  // Runs before the app's own teardown, which waits for hanging requests.
+  onTestFinished(stubs.close);
 
   let phoneNumberCount = 0;
   const generatePhoneNumber = () => `+${15550200000 + phoneNumberCount++}`;

@@ -34,6 +34,22 @@ const CAUSE_PHRASES: Record<AlertCause, string> = {
   noSignal: 'there is no signal from their phone',
 };
 
+/** By time zone. Constructing a format costs far more than using it. */
+const timeFormats = new Map<string, Intl.DateTimeFormat>();
+
+function formatTime({ occurredAt, timeZone }: MessageContent): string {
+  const key = timeZone.toLowerCase();
+  const timeFormat =
+    timeFormats.get(key) ??
+    new Intl.DateTimeFormat('en-GB', {
+      hour: '2-digit',
+      minute: '2-digit',
+      timeZone,
+    });
+  timeFormats.set(key, timeFormat);
+  return timeFormat.format(new Date(occurredAt));
+}
+
 export function formatCoordinates(
   { lat, lng }: LatLng,
   separator = ', ',
@@ -115,11 +131,7 @@ export function renderMessage(content: MessageContent): RenderedMessage {
   const values: PlaceholderValues = {
     ...kindValues,
     name: normalizeText(content.travellerName) || 'Someone who trusts you',
-    time: new Date(content.occurredAt).toLocaleTimeString('en-GB', {
-      hour: '2-digit',
-      minute: '2-digit',
-      timeZone: content.timeZone,
-    }),
+    time: formatTime(content),
   };
   const parameters: string[] = [];
   // One pass, so that a value which looks like a placeholder stays text.

@@ -2,7 +2,7 @@ import PQueue from 'p-queue';
 import { addMilliseconds } from '../../../clock.ts';
 import type { ServerContext } from '../../../context.ts';
 import { createWorker, type Worker } from '../../../worker.ts';
-import type { Channel } from '../../../domain/index.ts';
+import { type Channel, CHANNELS } from '../../../domain/index.ts';
 import type { AttemptSend } from '../send-attempt.ts';
 import { findOverdueAlerts } from './delivery.repository.ts';
 import { saveDeliveryReports } from './delivery.service.ts';
@@ -11,11 +11,11 @@ import type { DeliveryOutcome, DeliveryReport } from './outbox.types.ts';
 
 export const MAX_SENDS_PER_CHANNEL = 200;
 /** A lease lasts this much longer than the provider timeout. */
-export const LEASE_MARGIN_MS = 4000;
+const LEASE_MARGIN_MS = 4000;
 const POLL_INTERVAL_MS = 250;
 const OVERDUE_BATCH_SIZE = 500;
 
-export interface Dispatcher extends Worker {
+interface Dispatcher extends Worker {
   /** Resolves once every due message has been attempted and its result stored. */
   drain(): Promise<void>;
 }
@@ -68,10 +68,10 @@ async function claimUpToCapacity(
   channel: Channel,
   leases: Set<Lease>,
 ): Promise<ClaimedMessage[]> {
-  const excludedIds = [...leases]
-    .filter(lease => lease.channel === channel)
-    .map(lease => lease.id);
-  const limit = MAX_SENDS_PER_CHANNEL - excludedIds.length;
+  const channelLeases = [...leases].filter(lease => lease.channel === channel);
+  const excludedIds = channelLeases.map(lease => lease.id);
+  const limit =
+    MAX_SENDS_PER_CHANNEL - channelLeases.filter(lease => !lease.report).length;
   const now = clock.getCurrentTime();
   const leaseExpiresAt = addMilliseconds(
     now,
@@ -108,62 +108,91 @@ async function flushReports(
   return reports.length;
 }
 
+/** A worker whose `run` may also be called directly, without two runs overlapping. */
+function createSerialWorker(
+  context: ServerContext,
+  name: string,
+  task: () => Promise<void>,
+): Worker & { run(): Promise<void> } {
+  const queue = new PQueue({ concurrency: 1 });
+  const run = (): Promise<void> => queue.add(task);
+  return {
+    ...createWorker(context, { name, intervalMs: POLL_INTERVAL_MS, run }),
+    run,
+  };
+}
+
+function startAttempt(
+  attemptSend: AttemptSend,
+  message: ClaimedMessage,
+  onFinished: () => void,
+): Lease {
+  const { id, channel } = message;
+  const lease: Lease = {
+    id,
+    channel,
+    attempt: dispatchMessage(attemptSend, message).then(outcome => {
+      lease.report = { ...outcome, messageId: id, channel };
+      onFinished();
+    }),
+  };
+  return lease;
+}
+
+/**
+ * Claiming and recording are separate workers: recording can wait for a
+ * journey's lock, and that must not delay another journey's alert.
+ */
 export function createDispatcher(
   context: ServerContext,
   attemptSend: AttemptSend,
 ): Dispatcher {
   const leases = new Set<Lease>();
-  // The worker and drain() both run cycles, and must not overlap.
-  const cycleQueue = new PQueue({ concurrency: 1 });
-  const worker = createWorker(context, {
-    name: 'dispatcher',
-    intervalMs: POLL_INTERVAL_MS,
-    run: () => cycleQueue.add(runCycle),
-  });
+  let totalReportCount = 0;
 
-  function startAttempt(message: ClaimedMessage): void {
-    const { id, channel } = message;
-    const lease: Lease = {
-      id,
-      channel,
-      attempt: dispatchMessage(attemptSend, message).then(outcome => {
-        lease.report = { ...outcome, messageId: id, channel };
-        worker.wake();
-      }),
-    };
-    leases.add(lease);
-  }
-
-  /** Never waits for a provider. Returns whether work may remain. */
-  async function runCycle(): Promise<boolean> {
-    for (const channel of ['sms', 'whatsapp'] as const) {
+  const claimWorker = createSerialWorker(context, 'dispatcher', async () => {
+    for (const channel of CHANNELS) {
       const messages = await claimUpToCapacity(context, channel, leases);
-      messages.forEach(startAttempt);
+      messages.forEach(message =>
+        leases.add(startAttempt(attemptSend, message, reportWorker.wake)),
+      );
     }
-    const reportCount = await flushReports(context, leases);
-    if (reportCount > 0) {
-      worker.wake();
-    }
-    return reportCount > 0 || leases.size > 0;
-  }
+  });
+  const reportWorker = createSerialWorker(
+    context,
+    'deliveryReports',
+    async () => {
+      const reportCount = await flushReports(context, leases);
+      totalReportCount += reportCount;
+      if (reportCount > 0) {
+        claimWorker.wake();
+      }
+    },
+  );
+  const workers = [claimWorker, reportWorker];
 
-  async function waitForAttempts(): Promise<void> {
+  async function finishAttempts(): Promise<void> {
     await Promise.all([...leases].map(lease => lease.attempt));
+    await reportWorker.run();
   }
 
   return {
-    ...worker,
+    start: () => workers.forEach(worker => worker.start()),
+    wake: claimWorker.wake,
+    isHealthy: () => workers.every(worker => worker.isHealthy()),
     async stop() {
-      await worker.stop();
+      await Promise.all(workers.map(worker => worker.stop()));
       if (leases.size > 0) {
-        await waitForAttempts();
-        await cycleQueue.add(() => flushReports(context, leases));
+        await finishAttempts();
       }
     },
     async drain() {
-      while (await cycleQueue.add(runCycle)) {
-        await waitForAttempts();
-      }
+      let previousReportCount: number;
+      do {
+        previousReportCount = totalReportCount;
+        await claimWorker.run();
+        await finishAttempts();
+      } while (totalReportCount > previousReportCount || leases.size > 0);
     },
   };
 }

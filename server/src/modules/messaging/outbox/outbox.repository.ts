@@ -122,11 +122,12 @@ export async function claimMessages(
       where id = any(array(
         select id from outbound_messages message
         where channel = ${channel} and next_attempt_at <= ${now} and id <> all(${excludedIds})
-          and not exists (
-            select from outbound_messages earlier
+          -- With NOT EXISTS the planner, which expects an empty outbox, scans
+          -- every unsent message for each candidate.
+          and 0 = (
+            select count(earlier.next_attempt_at) from outbound_messages earlier
             where earlier.recipient_id = message.recipient_id
               and earlier.sort_order < message.sort_order
-              and earlier.next_attempt_at is not null
               and not (earlier.kind = 'start' and message.kind = 'alert')
           )
         order by kind <> 'alert', next_attempt_at, sort_order

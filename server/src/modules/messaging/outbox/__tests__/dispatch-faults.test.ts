@@ -154,6 +154,32 @@ it('does not repeat a message when the connection is cut before its result is co
   expect(await recipient.getStatus()).toMatchObject({ status: 'sent' });
 });
 
+it("sends an alert while another message's result waits for its journey's lock", async () => {
+  const { context, messaging, kannel, createRecipient } =
+    await buildMessagingApp();
+  const [blocked, other] = [
+    await createRecipient('sms'),
+    await createRecipient('sms'),
+  ];
+  await blocked.enqueueMessages('start');
+
+  await context.database.transaction().execute(async transaction => {
+    await transaction
+      .selectFrom('journeys')
+      .select('id')
+      .where('id', '=', blocked.journeyId)
+      .forUpdate()
+      .execute();
+    messaging.dispatcher.start();
+    await expect.poll(() => kannel.messages).toHaveLength(1);
+    await other.enqueueMessages('alert');
+
+    await expect
+      .poll(() => listKinds(kannel.messages))
+      .toEqual(['start', 'alert']);
+  });
+});
+
 it('stores the result of an attempt in progress before it stops', async () => {
   const { messaging, kannel, createRecipient } = await buildMessagingApp();
   const recipient = await createRecipient('sms');
