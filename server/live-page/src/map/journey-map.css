@@ -1,29 +1,55 @@
-.position-marker,
+.position-marker::after,
 .destination-marker {
   box-sizing: border-box;
   border: 3px solid #fff;
   border-radius: 50%;
+  box-shadow: 0 1px 5px rgb(15 23 42 / 35%);
 }
 
 .position-marker {
-  --marker-color: 12 116 168;
+  --marker-color: #0c74a8;
+  --accuracy-color: 27 155 215;
+  position: relative;
   width: 22px;
   height: 22px;
-  background: rgb(var(--marker-color));
-  box-shadow:
-    0 1px 4px rgb(15 23 42 / 35%),
-    0 0 0 10px rgb(var(--marker-color) / 20%);
+}
+
+.position-marker.is-stale {
+  --marker-color: #64748b;
+  --accuracy-color: 100 116 139;
 }
 
 .position-marker.is-alerting {
-  --marker-color: 220 38 38;
+  --marker-color: #dc2626;
+  --accuracy-color: 220 38 38;
+}
+
+/* The accuracy circle is part of the marker, so that the two glide together. */
+.position-marker::before {
+  content: '';
+  position: absolute;
+  top: 50%;
+  left: 50%;
+  width: max(44px, var(--accuracy-diameter));
+  aspect-ratio: 1;
+  border-radius: 50%;
+  background: rgb(var(--accuracy-color) / 20%);
+  box-shadow: inset 0 0 0 1px rgb(var(--accuracy-color) / 30%);
+  transform: translate(-50%, -50%);
+  pointer-events: none;
+}
+
+.position-marker::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  background: var(--marker-color);
 }
 
 .destination-marker {
   width: 34px;
   height: 34px;
   background: #f4c24b center / 16px no-repeat;
-  box-shadow: 0 2px 6px rgb(15 23 42 / 35%);
 }
 
 .destination-marker.is-flag {

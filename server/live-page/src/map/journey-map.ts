@@ -1,17 +1,23 @@
-import { LngLatBounds, Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
+import {
+  LngLatBounds,
+  Map as MapLibreMap,
+  NavigationControl,
+  setWorkerUrl,
+} from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import type { LatLng } from '../../../src/domain/location.ts';
-import { createGlidingMarker } from './gliding-marker.ts';
 import {
   addJourneyLayers,
   convertToPositions,
   updateJourneyLayers,
 } from './journey-layers.ts';
+import { createJourneyMarkers } from './journey-markers.ts';
 import type { MapScene } from './map-scene.ts';
 import './journey-map.css';
 
 const STREET_ZOOM = 15.5;
+const MAX_ZOOM = 19;
 const EDGE_PADDING_PX = 32;
 const CAMERA_DURATION_MS = 700;
 
@@ -19,6 +25,7 @@ setWorkerUrl(workerUrl);
 
 export interface JourneyMapOptions {
   isInteractive: boolean;
+  hasZoomButtons?: boolean;
   onPanStart?(): void;
   onPanEnd?(center: LatLng): void;
 }
@@ -57,46 +64,30 @@ function getCameraKey({ visibleCoordinates, insets }: MapScene): string {
   return JSON.stringify([visibleCoordinates, insets]);
 }
 
-/** Throws when the browser has no WebGL2. `container` is `aria-busy` while the map draws. */
-export function createJourneyMap(
+function createBaseMap(
   container: HTMLElement,
-  initialScene: MapScene,
+  styleUrl: string,
   options: JourneyMapOptions,
-): JourneyMap {
-  let scene = initialScene;
+): MapLibreMap {
   const map = new MapLibreMap({
     container,
-    style: scene.styleUrl,
+    style: styleUrl,
     interactive: options.isInteractive,
     attributionControl: { compact: false },
+    maxZoom: MAX_ZOOM,
     dragRotate: false,
     touchPitch: false,
   });
   map.touchZoomRotate.disableRotation();
-  const updateDestinationMarker = createGlidingMarker(map);
-  const updatePositionMarker = createGlidingMarker(map);
-
-  function drawScene(): void {
-    container.style.setProperty(
-      '--map-bottom-inset',
-      `${scene.insets?.bottom ?? 0}px`,
-    );
-    updateJourneyLayers(map, scene);
-    updateDestinationMarker(
-      scene.destination,
-      `destination-marker is-${scene.destinationIcon ?? 'flag'}`,
-    );
-    updatePositionMarker(
-      scene.position,
-      scene.isAlerting ? 'position-marker is-alerting' : 'position-marker',
-    );
+  map.keyboard.disableRotation();
+  if (options.hasZoomButtons) {
+    map.addControl(new NavigationControl({ showCompass: false }));
   }
 
   container.ariaBusy = 'true';
   map.on('dataloading', () => (container.ariaBusy = 'true'));
   map.on('idle', () => (container.ariaBusy = 'false'));
-  map.on('style.load', () => addJourneyLayers(map, scene));
-  map.on('resize', () => fitCamera(map, scene, 0));
+  // Only a move that the viewer made has an originalEvent.
   map.on(
     'movestart',
     ({ originalEvent }) => originalEvent && options.onPanStart?.(),
@@ -107,6 +98,30 @@ export function createJourneyMap(
       options.onPanEnd?.({ lat, lng });
     }
   });
+  return map;
+}
+
+/** Throws when the browser has no WebGL2. `container` is `aria-busy` while the map draws. */
+export function createJourneyMap(
+  container: HTMLElement,
+  initialScene: MapScene,
+  options: JourneyMapOptions,
+): JourneyMap {
+  let scene = initialScene;
+  const map = createBaseMap(container, scene.styleUrl, options);
+  const updateMarkers = createJourneyMarkers(map);
+
+  function drawScene(): void {
+    container.style.setProperty(
+      '--map-bottom-inset',
+      `${scene.insets?.bottom ?? 0}px`,
+    );
+    updateJourneyLayers(map, scene);
+    updateMarkers(scene);
+  }
+
+  map.on('style.load', () => addJourneyLayers(map, scene));
+  map.on('resize', () => fitCamera(map, scene, 0));
   fitCamera(map, scene, 0);
   drawScene();
 

@@ -9,6 +9,7 @@ export interface MapScene {
   insets?: { top?: number; bottom?: number; left?: number };
   position?: LatLng & { accuracyM?: number };
   isAlerting?: boolean;
+  isPositionStale?: boolean;
   destination?: LatLng;
   destinationIcon?: 'flag' | 'home';
   remainingRoute?: LatLng[];

@@ -1,0 +1,13 @@
+import { render } from 'preact';
+import './styles/theme.css';
+import './styles/base.css';
+import './styles/layout.css';
+import './styles/status.css';
+import './styles/details.css';
+import './styles/map-panel.css';
+import { LivePage } from './components/live-page.component.tsx';
+
+render(
+  <LivePage sharePath={location.pathname} />,
+  document.getElementById('root')!,
+);

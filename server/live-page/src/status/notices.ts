@@ -1,0 +1,79 @@
+import { MINUTE_MS } from '../../../src/domain/time.ts';
+import type { OpenShareState } from '../api/api.types.ts';
+import { formatJourneyTime } from './format.ts';
+import { getTravellerName, type Tone } from './status.ts';
+
+/** Four times the age that sampling and uploading, 15 s each, can give a position. */
+const STALE_POSITION_AGE_MS = 2 * MINUTE_MS;
+
+export interface Notice {
+  kind: 'offline' | 'noPosition' | 'stalePosition' | 'alertResolved';
+  tone: Tone;
+  title: string;
+  text: string;
+}
+
+/** Measured at the reply's `serverTime`, so that the viewer's lost connection is not blamed on the traveller's phone. */
+export function isPositionStale({
+  position,
+  serverTime,
+}: OpenShareState): boolean {
+  return (
+    position !== null &&
+    Date.parse(serverTime) - Date.parse(position.recordedAt) >=
+      STALE_POSITION_AGE_MS
+  );
+}
+
+function describePositionProblem(journey: OpenShareState): Notice | null {
+  const { position, alert, timeZone } = journey;
+  const name = getTravellerName(journey);
+  if (!position) {
+    return {
+      kind: 'noPosition',
+      tone: alert ? 'warning' : 'primary',
+      title: 'Waiting for the first location',
+      text: `It will show here as soon as ${name}'s phone sends it.`,
+    };
+  }
+  if (!isPositionStale(journey)) {
+    return null;
+  }
+  return {
+    kind: 'stalePosition',
+    tone: 'warning',
+    title: `No new location since ${formatJourneyTime(position.recordedAt, timeZone)}`,
+    text: alert
+      ? `${name} may have moved since then.`
+      : `${name}'s phone may be indoors, underground or out of signal.`,
+  };
+}
+
+export function listNotices(
+  journey: OpenShareState,
+  hasPollFailed: boolean,
+): Notice[] {
+  const { alertResolvedAt, serverTime, timeZone } = journey;
+  const notices: Notice[] = [];
+  if (hasPollFailed) {
+    notices.push({
+      kind: 'offline',
+      tone: 'warning',
+      title: "This page isn't updating",
+      text: `This is how things were at ${formatJourneyTime(serverTime, timeZone)}. Check your connection. We'll keep trying.`,
+    });
+  }
+  const positionProblem = describePositionProblem(journey);
+  if (positionProblem) {
+    notices.push(positionProblem);
+  }
+  if (alertResolvedAt && journey.state === 'active') {
+    notices.push({
+      kind: 'alertResolved',
+      tone: 'success',
+      title: `${getTravellerName(journey)} says they're safe`,
+      text: `They called off the alert at ${formatJourneyTime(alertResolvedAt, timeZone)}.`,
+    });
+  }
+  return notices;
+}
