@@ -23,15 +23,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       all_terms tsvector NOT NULL
     );
 
-    -- Rows arrive only in bulk, so fastupdate would leave a pending list that each search scans.
     CREATE INDEX places_named_terms_index ON places USING gin (all_terms)
-      WITH (fastupdate = off) WHERE region_id IS NOT NULL AND category <> 'address';
+      WHERE region_id IS NOT NULL AND category <> 'address';
     CREATE INDEX places_address_terms_index ON places USING gin (all_terms)
-      WITH (fastupdate = off) WHERE category = 'address';
+      WHERE category = 'address';
     CREATE INDEX places_town_terms_index ON places USING gin (all_terms)
-      WITH (fastupdate = off) WHERE region_id IS NULL;
+      WHERE region_id IS NULL;
     CREATE INDEX places_trigram_index ON places USING gin ((search_names[1]) gin_trgm_ops)
-      WITH (fastupdate = off) WHERE region_id IS NOT NULL AND category <> 'address';
+      WHERE region_id IS NOT NULL AND category <> 'address';
     CREATE INDEX places_bounds_index ON places USING gist (bounds) WHERE bounds IS NOT NULL;
     CREATE INDEX places_locality_lat_index ON places (lat) WHERE category = 'locality';
 

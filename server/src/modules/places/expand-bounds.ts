@@ -1,14 +1,17 @@
-import { EARTH_RADIUS_M, type LatLng } from '../../domain/index.ts';
+import { getDistanceM, type LatLng } from '../../domain/index.ts';
 import type { Bounds } from '../regions/region.types.ts';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METERS_PER_DEGREE = getDistanceM(
+  { lat: 0, lng: 0 },
+  { lat: 1, lng: 0 },
+);
 
 export function expandBounds(
   { west, south, east, north }: Bounds,
   marginM: number,
 ): Bounds {
-  const latMargin = marginM / EARTH_RADIUS_M / RADIANS_PER_DEGREE;
-  const lngMargin = latMargin / Math.cos(north * RADIANS_PER_DEGREE);
+  const latMargin = marginM / METERS_PER_DEGREE;
+  const lngMargin = latMargin / Math.cos((north * Math.PI) / 180);
   return {
     west: west - lngMargin,
     south: south - latMargin,

@@ -4,7 +4,14 @@ import { IS_WORLD_TOWN } from './place-sql.ts';
 import type { NewPlace } from './place.types.ts';
 import { toSearchText } from './search/search-text.ts';
 
-const BATCH_SIZE = 5000;
+const BATCH_SIZE = 2000;
+
+const GIN_INDEX_NAMES = [
+  'places_named_terms_index',
+  'places_address_terms_index',
+  'places_town_terms_index',
+  'places_trigram_index',
+];
 
 /** The keys are column names. PostgreSQL parses each value as its column's type. */
 function toRow({
@@ -60,6 +67,10 @@ export async function insertPlaces(
     select distinct region_id, unnest(tsvector_to_array(all_terms))
     from places
     where region_id is not distinct from ${regionId}
+  `.execute(database);
+  // Until a GIN index's pending list is merged, every search scans the whole list.
+  await sql`
+    select gin_clean_pending_list(name) from unnest(${GIN_INDEX_NAMES}::regclass[]) as name
   `.execute(database);
   await sql`analyze places, place_terms`.execute(database);
 }

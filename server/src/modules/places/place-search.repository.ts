@@ -1,6 +1,5 @@
-import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
-import type { DB } from '../../database/schema.generated.ts';
 import type { LatLng } from '../../domain/index.ts';
 import {
   buildDistanceM,
@@ -15,103 +14,135 @@ import type { TermQueries } from './search/query-word.ts';
 const CANDIDATE_LIMIT = 60;
 
 /** Proximity halves at 3 km. The logarithmic term still orders places that are all far away. */
-function buildPriorScore(referenceLocation?: LatLng): RawBuilder<number> {
-  const importanceScore = sql<number>`0.3 * importance`;
-  if (!referenceLocation) {
-    return importanceScore;
-  }
-  const distanceM = buildDistanceM(referenceLocation);
-  return sql`${importanceScore} + 0.15 / (1 + (${distanceM} / 3000) ^ 2) - 0.02 * log(1 + ${distanceM} / 1000)`;
+const PRIOR_SCORE = sql<number>`0.3 * importance
+  + coalesce(0.15 / (1 + (distance_m / 3000) ^ 2) - 0.04 * log(1 + distance_m / 1000), 0)`;
+
+interface CandidateQuery {
+  conditions: RawBuilder<unknown>[];
+  /** A cheap approximation of the match score, which selects the candidates to rank. */
+  textScore: RawBuilder<number>;
+  referenceLocation?: LatLng;
 }
 
-type CandidateQuery = SelectQueryBuilder<DB, 'places', PlaceCandidate>;
-
-function selectCandidates(
+function findCandidates(
   database: Database,
-  referenceLocation?: LatLng,
-): CandidateQuery {
+  { conditions, textScore, referenceLocation }: CandidateQuery,
+): Promise<PlaceCandidate[]> {
   const distanceM: RawBuilder<number | null> = referenceLocation
     ? buildDistanceM(referenceLocation)
-    : sql`null`;
-  return database
+    : sql`null::float8`;
+  const matches = database
     .selectFrom('places')
-    .select([...RESULT_COLUMNS, 'searchNames', 'searchContext'])
-    .select([
-      distanceM.as('distanceM'),
-      buildPriorScore(referenceLocation).as('priorScore'),
-    ])
-    .limit(CANDIDATE_LIMIT);
+    .select([...RESULT_COLUMNS, 'importance', 'searchNames', 'searchContext'])
+    .select([distanceM.as('distanceM'), textScore.as('matchScore')])
+    .where(sql<boolean>`${sql.join(conditions, sql` and `)}`)
+    // OFFSET 0 stops PostgreSQL from inlining distanceM, and so computing it at each use.
+    .offset(sql.lit(0));
+  return database
+    .selectFrom(matches.as('matches'))
+    .selectAll()
+    .select(PRIOR_SCORE.as('priorScore'))
+    .orderBy(sql`match_score + ${PRIOR_SCORE}`, 'desc')
+    .limit(CANDIDATE_LIMIT)
+    .execute();
 }
 
-/** The most promising named places, world towns and, for a query with a number, addresses. */
-export function findCandidatesByTerms(
+function matchName(terms: string): RawBuilder<boolean> {
+  return sql`(name_terms @@ ${terms}::tsquery)`;
+}
+
+function matchAnyText(terms: string): RawBuilder<boolean> {
+  return sql`all_terms @@ ${terms}::tsquery`;
+}
+
+function buildTermScore({
+  exactWords,
+  allWords,
+  anyRequiredWord,
+}: TermQueries): RawBuilder<number> {
+  return sql`case
+    when not ${matchName(anyRequiredWord)} then 0.4
+    when not ${matchName(allWords)} then 0.7
+    when not ${matchName(exactWords)} then 1
+    else 1.1
+  end::float8 - length(search_names[1]) * 0.003::float8`;
+}
+
+/** The most promising named places and, for a query with a number, addresses. */
+export async function findRegionCandidates(
   database: Database,
-  { exactWords, allWords, requiredWords, anyNumber }: TermQueries,
+  terms: TermQueries,
   referenceLocation?: LatLng,
 ): Promise<PlaceCandidate[]> {
-  const candidates = selectCandidates(database, referenceLocation).orderBy(
-    sql`${buildPriorScore(referenceLocation)}
-      + 0.1 * (name_terms @@ ${exactWords}::tsquery)::int
-      + 0.3 * (name_terms @@ ${allWords}::tsquery)::int
-      + 0.3 * (name_terms @@ ${requiredWords.replaceAll('&', '|')}::tsquery)::int
-      - 0.02 * length(name_terms)`,
-    'desc',
-  );
-  const hasRequiredWords = sql<boolean>`all_terms @@ ${requiredWords}::tsquery`;
-  const towns = candidates
-    .where(IS_WORLD_TOWN)
-    .where(sql<boolean>`all_terms @@ ${allWords}::tsquery`);
-  const queries = [
-    candidates.where(IS_NAMED_IN_REGION).where(hasRequiredWords),
-    towns,
-  ];
-  if (anyNumber) {
-    queries.push(
-      candidates
-        .where(IS_ADDRESS)
-        .where(
-          sql<boolean>`all_terms @@ ${`${requiredWords} & (${anyNumber})`}::tsquery`,
-        )
-        .where(sql<boolean>`name_terms @@ ${anyNumber}::tsquery`),
-    );
-  }
-  return Promise.all(queries.map(query => query.execute())).then(rows =>
-    rows.flat(),
-  );
+  const { requiredWords, anyNumber } = terms;
+  const query = { textScore: buildTermScore(terms), referenceLocation };
+  const candidates = await Promise.all([
+    findCandidates(database, {
+      ...query,
+      conditions: [IS_NAMED_IN_REGION, matchAnyText(requiredWords)],
+    }),
+    anyNumber
+      ? findCandidates(database, {
+          ...query,
+          conditions: [
+            IS_ADDRESS,
+            matchAnyText(`${requiredWords} & (${anyNumber})`),
+            matchName(anyNumber),
+          ],
+        })
+      : [],
+  ]);
+  return candidates.flat();
 }
 
-/** Named places whose label contains text similar to `searchText`, by trigrams. */
+export function findTownCandidates(
+  database: Database,
+  terms: TermQueries,
+  referenceLocation?: LatLng,
+): Promise<PlaceCandidate[]> {
+  return findCandidates(database, {
+    conditions: [
+      IS_WORLD_TOWN,
+      matchAnyText(terms.allWords),
+      matchName(terms.anyRequiredWord),
+    ],
+    textScore: buildTermScore(terms),
+    referenceLocation,
+  });
+}
+
+/** Named places whose label is, or contains, text similar to `searchText`, by trigrams. */
 export function findCandidatesBySimilarity(
   database: Database,
   searchText: string,
   referenceLocation?: LatLng,
-): Promise<(PlaceCandidate & { matchScore: number })[]> {
+): Promise<PlaceCandidate[]> {
   const label = sql`search_names[1]`;
-  return selectCandidates(database, referenceLocation)
-    .select(
-      sql<number>`(similarity(${searchText}, ${label}) + word_similarity(${searchText}, ${label})) / 2`.as(
-        'matchScore',
-      ),
-    )
-    .where(IS_NAMED_IN_REGION)
-    .where(
-      sql<boolean>`(${label} % ${searchText} or ${label} %> ${searchText})`,
-    )
-    .orderBy('matchScore', 'desc')
-    .execute();
+  return findCandidates(database, {
+    conditions: [
+      IS_NAMED_IN_REGION,
+      sql`(${label} % ${searchText} or ${label} %> ${searchText})`,
+    ],
+    textScore: sql`(similarity(${searchText}, ${label}) + word_similarity(${searchText}, ${label})) / 2`,
+    referenceLocation,
+  });
 }
 
+/** Those of `terms` that occur in the region, and those that occur among the world towns. */
 export async function findKnownTerms(
   database: Database,
   terms: string[],
-): Promise<Set<string>> {
+): Promise<{ regionTerms: Set<string>; townTerms: Set<string> }> {
   const rows = await database
     .selectFrom('placeTerms')
-    .select('term')
+    .selectAll()
     // The subquery hides the array from the planner, which would estimate each of its elements.
     .where(
       sql<boolean>`term = any((select string_to_array(${terms.join(' ')}, ' '))::text[])`,
     )
     .execute();
-  return new Set(rows.map(row => row.term));
+  return {
+    regionTerms: new Set(rows.filter(row => row.regionId).map(row => row.term)),
+    townTerms: new Set(rows.filter(row => !row.regionId).map(row => row.term)),
+  };
 }

@@ -3,8 +3,9 @@ import { getDistanceM, type LatLng } from '../../domain/index.ts';
 import { findNotablePlaces } from './place-location.repository.ts';
 import {
   findCandidatesBySimilarity,
-  findCandidatesByTerms,
   findKnownTerms,
+  findRegionCandidates,
+  findTownCandidates,
 } from './place-search.repository.ts';
 import type { PlaceResult, PlaceSearch } from './place.schema.ts';
 import type { PlaceCandidate } from './place.types.ts';
@@ -14,77 +15,85 @@ import { splitWords } from './search/search-text.ts';
 import { parseCoordinates } from './search/parse-coordinates.ts';
 import {
   buildTermQueries,
-  createQueryWord,
+  createExactWord,
+  expandWords,
   listSingleEdits,
-  type QueryWord,
 } from './search/query-word.ts';
 
 const RESULT_LIMIT = 10;
 const MAX_WORD_COUNT = 16;
-const NEARBY_RADIUS_M = 2000;
+const MAX_PART_COUNT = 5;
+/** A shorter query is a prefix of thousands of world towns, so they must match it exactly. */
+const MIN_TOWN_PREFIX_LENGTH = 4;
+const NEARBY_RADIUS_M = 1500;
 /** A match that scores under this share of the best match is noise. */
 const MIN_RELATIVE_MATCH_SCORE = 0.5;
 /** Within this distance, two localities of the same name are the region's and the bundled copy. */
 const SAME_LOCALITY_DISTANCE_M = 5000;
 
-interface PlaceMatch extends PlaceCandidate {
-  matchScore: number;
-}
-
-async function expandWords(
-  database: Database,
-  texts: string[],
-): Promise<QueryWord[]> {
-  const words = texts.map(text => ({ text, edits: listSingleEdits(text) }));
-  const knownTerms = await findKnownTerms(
-    database,
-    words.flatMap(word => word.edits),
-  );
-  return words.map(({ text, edits }, index) =>
-    createQueryWord(
-      text,
-      edits.filter(edit => knownTerms.has(edit)),
-      index === words.length - 1,
-    ),
-  );
-}
-
 async function matchTerms(
   database: Database,
   texts: string[],
   referenceLocation?: LatLng,
-): Promise<PlaceMatch[]> {
-  const words = await expandWords(database, texts);
-  const candidates = await findCandidatesByTerms(
+): Promise<PlaceCandidate[]> {
+  const { regionTerms, townTerms } = await findKnownTerms(
     database,
-    buildTermQueries(words),
-    referenceLocation,
+    texts.flatMap(listSingleEdits),
   );
-  return candidates.map(candidate => ({
-    ...candidate,
-    matchScore: scoreMatch(words, candidate),
-  }));
+  const regionWords = expandWords(texts, regionTerms);
+  const townWords =
+    texts.join('').length < MIN_TOWN_PREFIX_LENGTH
+      ? texts.map(createExactWord)
+      : expandWords(texts, townTerms);
+  const [regionPlaces, towns] = await Promise.all([
+    findRegionCandidates(
+      database,
+      buildTermQueries(regionWords),
+      referenceLocation,
+    ),
+    findTownCandidates(
+      database,
+      buildTermQueries(townWords),
+      referenceLocation,
+    ),
+  ]);
+  return [
+    ...regionPlaces.map(place => ({
+      ...place,
+      matchScore: scoreMatch(regionWords, place),
+    })),
+    ...towns.map(town => ({
+      ...town,
+      matchScore: scoreMatch(townWords, town),
+    })),
+  ];
 }
 
 /**
  * A pasted address often ends in parts that the map data lacks, such as the country. Returns the
  * words of the whole query, then the words before each comma, from the last comma to the first.
  */
-function listShorterQueries(query: string): string[][] {
-  const words = splitWords(query).slice(0, MAX_WORD_COUNT);
-  const countsBeforeCommas = [...query.matchAll(/[,\n]/g)].map(
-    comma => splitWords(query.slice(0, comma.index)).length,
+function listAttempts(query: string): string[][] {
+  const parts = query
+    // The comma after a leading house number, as in "12, Rue Neuve", separates no parts.
+    .replace(/^\s*(\d+\w?),/, '$1 ')
+    .split(/[,\n]/)
+    .map(splitWords)
+    .filter(words => words.length > 0)
+    .slice(0, MAX_PART_COUNT);
+  return parts.map((_, index) =>
+    parts
+      .slice(0, parts.length - index)
+      .flat()
+      .slice(0, MAX_WORD_COUNT),
   );
-  return [...new Set([words.length, ...countsBeforeCommas.reverse()])]
-    .filter(wordCount => wordCount > 0 && wordCount <= words.length)
-    .map(wordCount => words.slice(0, wordCount));
 }
 
 async function findMatches(
   database: Database,
   { query, referenceLocation }: PlaceSearch,
-): Promise<PlaceMatch[]> {
-  const attempts = listShorterQueries(query);
+): Promise<PlaceCandidate[]> {
+  const attempts = listAttempts(query);
   for (const texts of attempts) {
     const matches = await matchTerms(database, texts, referenceLocation);
     if (matches.length > 0) {
@@ -101,7 +110,10 @@ async function findMatches(
     : [];
 }
 
-function isSameLocality(first: PlaceMatch, second: PlaceMatch): boolean {
+function isSameLocality(
+  first: PlaceCandidate,
+  second: PlaceCandidate,
+): boolean {
   return (
     first.category === 'locality' &&
     second.category === 'locality' &&
@@ -110,7 +122,7 @@ function isSameLocality(first: PlaceMatch, second: PlaceMatch): boolean {
   );
 }
 
-function rankMatches(matches: PlaceMatch[]): PlaceResult[] {
+function rankMatches(matches: PlaceCandidate[]): PlaceResult[] {
   const bestMatchScore = Math.max(...matches.map(match => match.matchScore));
   return matches
     .filter(

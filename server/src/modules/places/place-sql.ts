@@ -1,5 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
-import { EARTH_RADIUS_M, type LatLng } from '../../domain/index.ts';
+import type { LatLng } from '../../domain/index.ts';
+import { METERS_PER_DEGREE } from './expand-bounds.ts';
 
 export const RESULT_COLUMNS = [
   'label',
@@ -19,7 +20,7 @@ export function buildDistanceM(location: LatLng): RawBuilder<number> {
   // PostgreSQL raises an underflow error for values such as 1e-320, which the rounding removes.
   const lat = sql`radians(${location.lat.toFixed(7)}::float8)`;
   const lng = sql`radians(${location.lng.toFixed(7)}::float8)`;
-  return sql`round(${sql.lit(EARTH_RADIUS_M)} * acos(greatest(-1, least(1,
+  return sql`round(${sql.lit(METERS_PER_DEGREE)} * acosd(greatest(-1, least(1,
     sin(radians(lat)) * sin(${lat}) + cos(radians(lat)) * cos(${lat}) * cos(radians(lng) - ${lng})
   ))))`;
 }

@@ -29,6 +29,8 @@ export interface PlaceCandidate extends PlaceResult {
   /** The normalized label, then the normalized alternative names. */
   searchNames: string[];
   searchContext: string;
+  /** How well the text matches: 0 for no match, about 1 for an equal name. */
+  matchScore: number;
   /** The part of the rank that does not depend on the query text. */
   priorScore: number;
 }

@@ -2,7 +2,7 @@ import path from 'node:path';
 import type { ValhallaConfig } from '@valhallajs/valhallajs';
 
 /** An endpoint with no usable road within this distance has no route. */
-export const ROAD_SEARCH_RADIUS_M = 250;
+const ROAD_SEARCH_RADIUS_M = 250;
 
 /** Straight-line limits. They bound the time for which one request occupies a libuv thread. */
 const MAX_WALK_DISTANCE_M = 50_000;

@@ -3,18 +3,11 @@ import polyline from '@mapbox/polyline';
 import { Actor, type Query } from '@valhallajs/valhallajs';
 import type { ServerContext } from '../../context.ts';
 import { estimateWithoutRoute, type PlannedRoute } from '../../domain/index.ts';
-import { isInsideBounds } from '../../region-import/osm/geometry.ts';
-import { expandBounds } from '../places/expand-bounds.ts';
 import { getRegionDirectory } from '../regions/region-directory.ts';
 import { findActiveRegion } from '../regions/region.repository.ts';
-import type { Region } from '../regions/region.types.ts';
 import type { RoutePlanner, RouteRequest } from './route-planner.ts';
 import { getExpectedDurationS, TRAVEL_PROFILES } from './travel-profile.ts';
-import {
-  createValhallaConfig,
-  getGraphDirectory,
-  ROAD_SEARCH_RADIUS_M,
-} from './valhalla-config.ts';
+import { createValhallaConfig, getGraphDirectory } from './valhalla-config.ts';
 
 const SHAPE_PRECISION = 6;
 
@@ -31,7 +24,7 @@ interface ValhallaTrip {
 // allocated where a collected Actor was would keep routing on the replaced graph.
 const actorsByRegionDirectory = new Map<string, Actor>();
 
-function findActor(regionDirectory: string): Actor | undefined {
+export function findActor(regionDirectory: string): Actor | undefined {
   if (
     !actorsByRegionDirectory.has(regionDirectory) &&
     existsSync(getGraphDirectory(regionDirectory))
@@ -42,17 +35,6 @@ function findActor(regionDirectory: string): Actor | undefined {
     );
   }
   return actorsByRegionDirectory.get(regionDirectory);
-}
-
-/** Outside its bounds an extract has only fragments of the road network. */
-function coversRequest(
-  region: Region,
-  { origin, destination }: RouteRequest,
-): boolean {
-  const bounds = expandBounds(region.bounds, ROAD_SEARCH_RADIUS_M);
-  return [origin, destination].every(({ lat, lng }) =>
-    isInsideBounds([lng, lat], bounds),
-  );
 }
 
 export function buildValhallaQuery({
@@ -99,7 +81,7 @@ export function createValhallaRoutePlanner({
     request: RouteRequest,
   ): Promise<PlannedRoute | undefined> {
     const region = await findActiveRegion(database);
-    if (!region || !coversRequest(region, request)) {
+    if (!region) {
       return undefined;
     }
     const actor = findActor(

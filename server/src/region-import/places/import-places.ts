@@ -1,5 +1,9 @@
 import type { Database } from '../../database/connection.ts';
-import { getDistanceM, type LatLng } from '../../domain/index.ts';
+import {
+  formatCoordinates,
+  getDistanceM,
+  type LatLng,
+} from '../../domain/index.ts';
 import { insertPlaces } from '../../modules/places/place-import.repository.ts';
 import type { NewPlace, PlaceShape } from '../../modules/places/place.types.ts';
 import { formatSecondLine } from '../../modules/places/second-line.ts';
@@ -57,17 +61,24 @@ function locateGroup(
 }
 
 function describeSurroundings(
-  place: SourcePlace,
+  { label, tags, category, streetAddress }: SourcePlace,
   location: LatLng,
   localities: LocalityIndex,
 ): string {
-  const town =
-    readTagText(place.tags, 'addr:city') || localities.findTown(location);
-  return formatSecondLine(place.label, [
-    place.streetAddress,
-    localities.findDistrict(location),
-    town,
-  ]);
+  const town = readTagText(tags, 'addr:city') || localities.findTown(location);
+  if (category === 'locality') {
+    const kind = readTagText(tags, 'place').replace(/^./, initial =>
+      initial.toUpperCase(),
+    );
+    return formatSecondLine(label, [town]) || kind;
+  }
+  return (
+    formatSecondLine(label, [
+      streetAddress,
+      localities.findDistrict(location),
+      town,
+    ]) || formatCoordinates(location)
+  );
 }
 
 function createPlace(

@@ -57,7 +57,11 @@ function readFeature(
 
   const places: SourcePlace[] = [];
   const classification = name && classifyFeature(feature);
-  if (classification) {
+  // A building or an entrance that is named only "5" cannot be told from the others.
+  if (
+    classification &&
+    (classification.category !== 'other' || /\p{Letter}/u.test(name))
+  ) {
     const { kind, category, importance } = classification;
     places.push({
       ...common,

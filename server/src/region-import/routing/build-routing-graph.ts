@@ -47,7 +47,8 @@ export async function buildRoutingGraph({
       tile_dir: graphDirectory,
       admin: path.join(workingDirectory, 'admins.sqlite'),
       concurrency: 2,
-      include_bicycle: false,
+      // The default preallocates 500 MB, which only a planet file needs.
+      id_table_size: 1000,
     },
   });
   // The `valhalla` wrapper exits with 0 when a signal ends its child, so the binaries run directly.

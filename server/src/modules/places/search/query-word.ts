@@ -38,17 +38,22 @@ export function listSingleEdits(word: string): string[] {
   return [...edits];
 }
 
-export function createQueryWord(
-  text: string,
-  corrections: string[],
-  isLast: boolean,
-): QueryWord {
-  return {
+/** `knownTerms` holds the stored terms among the single edits of `texts`. */
+export function expandWords(
+  texts: string[],
+  knownTerms: Set<string>,
+): QueryWord[] {
+  return texts.map((text, index) => ({
     text,
     synonyms: listSynonyms(text),
-    corrections,
-    matchesAsPrefix: !isNumber(text) && (isLast || isDistinctive(text)),
-  };
+    corrections: listSingleEdits(text).filter(edit => knownTerms.has(edit)),
+    matchesAsPrefix:
+      isDistinctive(text) || (index === texts.length - 1 && !isNumber(text)),
+  }));
+}
+
+export function createExactWord(text: string): QueryWord {
+  return { text, synonyms: [], corrections: [], matchesAsPrefix: false };
 }
 
 /** A place must match every distinctive word. The other words affect only its rank. */
@@ -77,19 +82,22 @@ export interface TermQueries {
   allWords: string;
   /** Every distinctive word in any of its forms. */
   requiredWords: string;
-  /** Any of the numbers. Empty when the query has none. */
+  anyRequiredWord: string;
+  /** Empty when the query has no number. */
   anyNumber: string;
 }
 
 export function buildTermQueries(words: QueryWord[]): TermQueries {
   const texts = words.map(word => word.text);
-  const allWords = words.map(formatAlternatives).join(' & ');
   const distinctiveWords = words.filter(word => isDistinctive(word.text));
+  const required = (distinctiveWords.length > 0 ? distinctiveWords : words).map(
+    formatAlternatives,
+  );
   return {
     exactWords: texts.join(' & '),
-    allWords,
-    requiredWords:
-      distinctiveWords.map(formatAlternatives).join(' & ') || allWords,
+    allWords: words.map(formatAlternatives).join(' & '),
+    requiredWords: required.join(' & '),
+    anyRequiredWord: required.join(' | '),
     anyNumber: texts.filter(isNumber).join(' | '),
   };
 }
