@@ -145,3 +145,20 @@ export async function relaunchApp<
   await restartedApp.services.launch();
   return restartedApp;
 }
+
+export async function buildRingingJourney({
+  isOnline = true,
+} = {}): Promise<TestJourney> {
+  const app = await buildTestJourney();
+  await setOnline(app, isOnline);
+  await triggerStopCheckIn(app);
+  return app;
+}
+
+/** Coarse fixes on transit start no rule, however long they last. */
+export async function buildBacklog(pointCount: number): Promise<TestJourney> {
+  const app = await buildTestJourney({ mode: 'transit' });
+  await setOnline(app, false);
+  await repeatFix(app, (pointCount - 1) * 15_000, { accuracyM: 500 });
+  return app;
+}

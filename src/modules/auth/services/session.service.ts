@@ -36,9 +36,9 @@ export function createSessionService({
 }: SessionDependencies): SessionService {
   async function eraseLocalData(): Promise<void> {
     store.dispatch(signedOut());
-    await runtime.runCycle();
     await tokenStorage.removeToken();
     queryClient.clear();
+    await runtime.runCycle();
   }
 
   async function revokeToken(): Promise<void> {

@@ -49,7 +49,7 @@ const selectSharingNotice = createStableSelector(
 function selectNoSignalWarningAtMs(state: RootState): number | null {
   const record = selectJourneyRecord(state);
   return record && selectIsOpenOnServer(state)
-    ? record.pointAcknowledgedAtMs + NO_SIGNAL_WARNING_MS
+    ? record.lastSignalAtMs + NO_SIGNAL_WARNING_MS
     : null;
 }
 

@@ -4,6 +4,7 @@ import { extractConfirmedStatus, type JourneyRecord } from './journey-record';
 import {
   isAlertCommand,
   isPendingCheckInCommand,
+  isResumingCommand,
   type QueuedCommand,
 } from './queued-command';
 
@@ -68,6 +69,9 @@ export function confirmCommand(
     return;
   }
   record.commands = record.commands.filter(({ id }) => id !== command.id);
+  if (isResumingCommand(command) && status.state === 'active') {
+    record.lastSignalAtMs = Date.parse(status.serverTime);
+  }
   const isHelpRequest =
     command.type === 'alert' ||
     (command.type === 'checkIn' && command.outcome === 'help');

@@ -44,7 +44,8 @@ export interface JourneyRecord {
   /** The traveller left the screen of the ended journey. */
   isDismissed: boolean;
   shownUpdateKeys: string[];
-  pointAcknowledgedAtMs: number;
+  /** When the server's no-signal timer last restarted: on a new point, "I'm OK" or "I'm safe". */
+  lastSignalAtMs: number;
   storedAtMs: number;
 }
 
@@ -96,7 +97,7 @@ export function createJourneyRecord(journey: Journey): JourneyRecord {
     dismissedSequenceNumber: 0,
     isDismissed: false,
     shownUpdateKeys: [],
-    pointAcknowledgedAtMs: serverTimeMs,
+    lastSignalAtMs: serverTimeMs,
     storedAtMs: serverTimeMs,
   };
 }

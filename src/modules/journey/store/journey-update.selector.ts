@@ -21,7 +21,7 @@ const UPDATES = {
     title: 'Your alert was not sent',
     body: 'Open Waylight to text or call your people.',
   },
-  alertRaisedElsewhere: {
+  alertSent: {
     title: 'Your people were alerted',
     body: "If you're safe, open Waylight and tell them.",
   },
@@ -55,8 +55,8 @@ const UPDATES = {
 type UpdateName = keyof typeof UPDATES;
 
 const CAUSE_UPDATES: Record<AlertCause, UpdateName> = {
-  manual: 'alertRaisedElsewhere',
-  help: 'alertRaisedElsewhere',
+  manual: 'alertSent',
+  help: 'alertSent',
   stop: 'checkInMissed',
   offRoute: 'checkInMissed',
   overdue: 'checkInMissed',
@@ -67,6 +67,15 @@ interface JourneyUpdate {
   /** Identifies the occasion, so that it is notified once, also across restarts. */
   key: string;
   content: NotificationContent;
+}
+
+/** A "not sent yet" notification stays in the tray until another one replaces it. */
+function isLatestUpdate(state: RootState, name: UpdateName): boolean {
+  return (
+    selectJourneyRecord(state)
+      ?.shownUpdateKeys.at(-1)
+      ?.startsWith(`${name}:`) ?? false
+  );
 }
 
 function getAlertUpdateName(
@@ -83,7 +92,7 @@ function getAlertUpdateName(
     case 'sent':
       // A traveller who asked for help may be hiding, so their own alert makes no sound.
       if (occurredAt === selectJourneyRecord(state)?.ownAlertAt) {
-        return null;
+        return isLatestUpdate(state, 'alertDelayed') ? 'alertSent' : null;
       }
       return selectIsAtDestinationDuringAlert(state)
         ? 'atDestination'
@@ -92,17 +101,17 @@ function getAlertUpdateName(
 }
 
 function getArrivalUpdateName(
-  { sync, session }: RootState,
+  state: RootState,
   { delivery, isAutomatic }: ArrivalView,
 ): UpdateName | null {
   if (delivery !== 'sent') {
     // Tracking has stopped, so in the background no later event would mark it as delayed.
-    return sync.isRetrying ? 'arrivalDelayed' : null;
+    return state.sync.isRetrying ? 'arrivalDelayed' : null;
   }
   if (!isAutomatic) {
-    return null;
+    return isLatestUpdate(state, 'arrivalDelayed') ? 'arrived' : null;
   }
-  return session.user?.selfieDefault ? 'selfieOffered' : 'arrived';
+  return state.session.user?.selfieDefault ? 'selfieOffered' : 'arrived';
 }
 
 function selectUpdateName(state: RootState): UpdateName | null {

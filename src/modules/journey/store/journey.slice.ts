@@ -60,7 +60,7 @@ export const journeySlice = createSlice({
       }
     }),
     pointsAcknowledged: createRecordReducer((record, serverTime: string) => {
-      record.pointAcknowledgedAtMs = Date.parse(serverTime);
+      record.lastSignalAtMs = Date.parse(serverTime);
     }),
     journeyNotFound: createRecordReducer<void>(record => {
       record.confirmed.safety = { ...INITIAL_SAFETY_STATE, state: 'cancelled' };

@@ -18,7 +18,7 @@ export interface SyncRequest {
 }
 
 export interface SyncQueue {
-  /** Sends one request at a time until none is due or one fails.  */
+  /** Sends one request at a time until none is due or one fails. */
   flushQueue(): Promise<void>;
   skipBackoff(): void;
 }

@@ -18,7 +18,7 @@ import type { QueuedCommand } from '../../journey/store/queued-command';
 import { routeReceived } from '../../journey/store/route.slice';
 import type { SyncRequest } from './sync-queue.service';
 
-/** Returns null if the phone's journey was erased or replaced while the request was in flight. */
+/** Returns null, also for a failure, if the phone's journey was erased or replaced meanwhile. */
 async function requestStatus<Reply extends JourneyStatus>(
   { store, serverClock }: JourneyContext,
   journeyId: string,

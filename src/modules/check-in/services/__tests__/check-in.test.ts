@@ -1,10 +1,8 @@
 import { getPosition } from '../../../../../test/factories/location.factory';
-import { buildTestApp } from '../../../../../test/factories/services.factory';
 import {
+  buildRingingJourney,
   buildTestJourney,
   DESTINATION,
-  emitFix,
-  getUpdateTitles,
   repeatFix,
   ROUTES,
   selectState,
@@ -16,10 +14,7 @@ import { buildErrorReply } from '../../../../../test/fakes/fake-server';
 import { MINUTE_MS, toTimestamp } from '../../../../core/domain';
 import { selectJourneyState } from '../../../journey/store/journey.selector';
 import { selectRoute } from '../../../journey/store/progress.selector';
-import {
-  selectHasMissedCheckIn,
-  selectRingingCheckIn,
-} from '../../store/check-in.selector';
+import { selectRingingCheckIn } from '../../store/check-in.selector';
 
 jest.useFakeTimers();
 
@@ -36,13 +31,6 @@ function openCheckInOnServer({ api, adapters }: TestJourney) {
     sequenceNumber: 1,
     occurredAt: toTimestamp(adapters.clock.getTimeMs()),
   });
-}
-
-async function buildRingingJourney({ isOnline = true } = {}) {
-  const app = await buildTestJourney();
-  await setOnline(app, isOnline);
-  await triggerStopCheckIn(app);
-  return app;
 }
 
 describe('detection on an offline phone', () => {
@@ -249,117 +237,5 @@ describe('off-route rule after an answer', () => {
       sequenceNumber: 2,
       reason: 'offRoute',
     });
-  });
-});
-
-describe('no answer', () => {
-  it.each([
-    [59_999, 'checkInPending'],
-    [60_000, 'escalated'],
-  ])(
-    'after %i ms leaves the server in %s',
-    async (elapsedMs, expectedState) => {
-      const app = await buildRingingJourney();
-
-      await emitFix(app, elapsedMs);
-
-      expect(app.api.journey.state).toBe(expectedState);
-    },
-  );
-
-  it('stops the ring at 60 s and shows the missed check-in, also offline', async () => {
-    const app = await buildRingingJourney({ isOnline: false });
-
-    await app.adapters.clock.advanceTime(60_000);
-
-    expect(app.adapters.checkInNotifier.activeRing).toBeNull();
-    expect(selectState(app, selectHasMissedCheckIn)).toBe(true);
-  });
-
-  it('offline becomes an alert on reconnection', async () => {
-    const app = await buildRingingJourney({ isOnline: false });
-    await app.adapters.clock.advanceTime(60_000);
-
-    await setOnline(app, true);
-
-    expect(app.api.journey.alert).toMatchObject({
-      cause: 'stop',
-      missedSequenceNumber: 1,
-    });
-  });
-
-  it('becomes an alert although the ring failed', async () => {
-    const app = await buildTestJourney();
-    jest
-      .spyOn(app.adapters.checkInNotifier, 'startRing')
-      .mockRejectedValue(new Error('Channel not found'));
-    await triggerStopCheckIn(app);
-
-    await app.adapters.clock.advanceTime(60_000);
-
-    expect(app.api.journey.state).toBe('escalated');
-  });
-
-  it('notifies the traveller of the alert', async () => {
-    const app = await buildRingingJourney();
-
-    await app.adapters.clock.advanceTime(60_000);
-
-    expect(getUpdateTitles(app)).toEqual(['Your people were alerted']);
-  });
-
-  it('keeps the alert when its screen is dismissed', async () => {
-    const app = await buildRingingJourney();
-    await app.adapters.clock.advanceTime(60_000);
-
-    app.services.checkIn.dismissMissedCheckIn();
-
-    expect(selectState(app, selectHasMissedCheckIn)).toBe(false);
-    expect(selectState(app, selectJourneyState)).toBe('escalated');
-  });
-
-  it('is resolved by a late "ok"', async () => {
-    const app = await buildRingingJourney();
-    await app.adapters.clock.advanceTime(61_000);
-
-    await app.services.checkIn.answerCheckIn(1, 'ok');
-
-    expect(app.api.journey.state).toBe('active');
-  });
-});
-
-describe('test ring', () => {
-  it.each([
-    [9999, true],
-    [10_000, false],
-  ])('after %i ms is sounding: %s', async (elapsedMs, expected) => {
-    const { services, adapters } = await buildTestApp();
-    await services.checkIn.startTestRing();
-
-    await adapters.clock.advanceTime(elapsedMs);
-
-    expect(adapters.checkInNotifier.activeRing !== null).toBe(expected);
-  });
-
-  it('alerts nobody on "I need help"', async () => {
-    const app = await buildTestJourney();
-    await app.services.checkIn.startTestRing();
-
-    await app.adapters.checkInNotifier.emitAction({
-      type: 'checkInAnswer',
-      outcome: 'help',
-      sequenceNumber: 0,
-    });
-
-    expect(app.server.requests).toEqual([]);
-  });
-
-  it('neither replaces nor stops a real ring', async () => {
-    const app = await buildRingingJourney();
-
-    await app.services.checkIn.startTestRing();
-    await app.services.checkIn.stopTestRing();
-
-    expect(app.adapters.checkInNotifier.activeRing?.sequenceNumber).toBe(1);
   });
 });

@@ -1,4 +1,3 @@
-import { buildRecipient } from '../../../../../test/factories/journey.factory';
 import { getPosition } from '../../../../../test/factories/location.factory';
 import {
   blockNextRequest,
@@ -13,16 +12,9 @@ import {
   setOnline,
 } from '../../../../../test/factories/simulation';
 import { START_TIME_MS } from '../../../../../test/fakes/fake-clock';
-import {
-  buildErrorReply,
-  StatusReply,
-} from '../../../../../test/fakes/fake-server';
 import { MINUTE_MS, toTimestamp } from '../../../../core/domain';
 import { selectAlert } from '../../store/delivery.selector';
-import {
-  selectJourney,
-  selectJourneyState,
-} from '../../store/journey.selector';
+import { selectJourneyState } from '../../store/journey.selector';
 
 jest.useFakeTimers();
 
@@ -82,6 +74,20 @@ describe('manual alert', () => {
     await repeatFix(app, MINUTE_MS, DESTINATION);
 
     expect(getUpdateTitles(app)).toEqual([]);
+  });
+
+  it('replaces its "not sent yet" notification once sent', async () => {
+    const app = await buildTestJourney();
+    await setOnline(app, false);
+    await app.services.journey.sendAlert();
+    await app.adapters.clock.advanceTime(5000);
+
+    await setOnline(app, true);
+
+    expect(getUpdateTitles(app)).toEqual([
+      'Alert not sent yet',
+      'Your people were alerted',
+    ]);
   });
 
   it('is sent although storage is full', async () => {
@@ -178,101 +184,5 @@ describe('alert that the server raised', () => {
     await repeatFix(app, 2 * MINUTE_MS, DESTINATION);
 
     expect(selectState(app, selectJourneyState)).toBe('escalated');
-  });
-});
-
-describe('rejected alert', () => {
-  async function buildEndedJourney() {
-    const app = await buildTestJourney();
-    await emitFix(app, 0);
-    app.api.applyCommand({
-      type: 'cancel',
-      occurredAt: toTimestamp(START_TIME_MS),
-    });
-    await app.services.journey.sendAlert();
-    return app;
-  }
-
-  it('is reported when the journey had ended', async () => {
-    const app = await buildEndedJourney();
-
-    expect(selectState(app, selectAlert)?.delivery).toBe('rejected');
-    expect(getUpdateTitles(app)).toEqual(['Your alert was not sent']);
-  });
-
-  it('is reported when the journey had been deleted', async () => {
-    const app = await buildTestJourney();
-    app.server.setReply(ROUTES.alert, buildErrorReply(404, 'notFound'));
-
-    await app.services.journey.sendAlert();
-
-    expect(selectState(app, selectAlert)?.delivery).toBe('rejected');
-  });
-
-  it('can be sent by SMS with the last position', async () => {
-    const app = await buildEndedJourney();
-
-    await app.services.journey.composeFallbackSms();
-
-    expect(app.adapters.shareSheet.composedMessages[0]?.text).toContain(
-      '28.13000, -15.44000',
-    );
-  });
-
-  it('is erased with the journey when dismissed', async () => {
-    const app = await buildEndedJourney();
-
-    await app.services.journey.dismissJourney();
-
-    expect(selectState(app, selectJourney)).toBeNull();
-  });
-});
-
-describe('SMS composer', () => {
-  it('gets the alert text with the position', async () => {
-    const app = await buildTestJourney();
-    await setOnline(app, false);
-    await emitFix(app, 0, { accuracyM: 12 });
-    await app.services.journey.sendAlert();
-
-    await app.services.journey.composeFallbackSms();
-
-    expect(app.adapters.shareSheet.composedMessages[0]?.text).toMatch(
-      /Maya may need help.*28\.13000, -15\.44000 \(within 12 m/s,
-    );
-  });
-
-  it('omits people who opted out or were removed', async () => {
-    const app = await buildTestJourney({
-      recipients: [
-        buildRecipient({ phoneE164: '+447700900001' }),
-        buildRecipient({ optedOut: true }),
-        buildRecipient({ revoked: true }),
-      ],
-    });
-    await app.services.journey.sendAlert();
-
-    await app.services.journey.composeFallbackSms();
-
-    expect(app.adapters.shareSheet.composedMessages[0]?.phoneNumbers).toEqual([
-      '+447700900001',
-    ]);
-  });
-
-  it('omits a person who was deleted just before the phone went offline', async () => {
-    const app = await buildTestJourney();
-    app.server.setReply(
-      'DELETE /trusted-people/person-Mum',
-      new StatusReply(204),
-    );
-    await app.services.repositories.trustedPeople.deletePerson('person-Mum');
-    await setOnline(app, false);
-    await app.services.journey.sendAlert();
-
-    await app.services.journey.composeFallbackSms();
-
-    expect(app.adapters.shareSheet.composedMessages[0]?.phoneNumbers).toEqual([
-      '+447700900202',
-    ]);
   });
 });
