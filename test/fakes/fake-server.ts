@@ -8,7 +8,7 @@ import type { ErrorReply } from '../../src/core/api/api.types';
 import type { ServerConnection } from '../../src/core/interfaces/adapters.interface';
 import { createFakeSocket, type FakeSocket } from './fake-socket';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** The method and path, such as "GET /me". */
   route: string;
   body: unknown;

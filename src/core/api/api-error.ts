@@ -1,7 +1,7 @@
 import type { AxiosError } from 'axios';
 import type { ErrorReply } from './api.types';
 
-export type ApiErrorCode = ErrorReply['code'] | 'offline' | 'unexpectedReply';
+type ApiErrorCode = ErrorReply['code'] | 'offline' | 'unexpectedReply';
 
 const OFFLINE_MESSAGE =
   "We can't reach Waylight. Check your connection and try again.";

@@ -12,7 +12,7 @@ import { createNoticeEffects } from './notices.service';
 import { createStateEffect } from './state-effect.service';
 
 /** Keeps the tracker, the notifications and the stored coordinates in line with the journey's state. */
-export interface JourneyEffects {
+interface JourneyEffects {
   applyEffects(): Promise<void>;
   /** For a new process: the tracker kept its state, and must not be restarted before `initialize`. */
   markRestored(): void;

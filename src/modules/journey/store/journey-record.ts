@@ -16,7 +16,7 @@ export interface Arrival {
   isAwaitingSelfie: boolean;
 }
 
-export interface ConfirmedStatus extends Pick<
+interface ConfirmedStatus extends Pick<
   JourneyStatus,
   'recipients' | 'routeVersion' | 'overdueAt'
 > {

@@ -20,7 +20,7 @@ import {
 } from './journey.selector';
 import type { JourneyRoute } from './route.slice';
 
-export interface ProgressView {
+interface ProgressView {
   travelledM: number;
   remainingDistanceM: number;
   /** The ETA is the current time plus this. */

@@ -4,7 +4,7 @@ const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 /** Exponential backoff as a timestamp, because Android suspends JS timers in the background. */
-export interface Backoff {
+interface Backoff {
   canAttempt(): boolean;
   recordFailure(): void;
   resetDelay(): void;

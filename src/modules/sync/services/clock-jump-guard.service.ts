@@ -8,7 +8,7 @@ const CLOCK_JUMP_MS = 120_000;
  * device clock. Deadlines wait for one attempt to fetch the server's time, so
  * that a changed clock rings no false check-in.
  */
-export interface ClockJumpGuard {
+interface ClockJumpGuard {
   verifyTime(): Promise<void>;
   isTimeUnverified(): boolean;
 }

@@ -2,7 +2,7 @@ import type { Adapters } from '../../../core/interfaces/adapters.interface';
 import { createBackoff } from './backoff.service';
 
 /** Only lowers latency: every upload reply carries the same status. */
-export interface PushSocket {
+interface PushSocket {
   /** Called on each fix and tick, which is what reconnects it without a timer. */
   updateConnection(shouldConnect: boolean): void;
 }

@@ -19,7 +19,7 @@ const MIN_UPLOAD_INTERVAL_MS = 5000;
 const MAX_UPLOAD_INTERVAL_MS = 15_000;
 
 /** Decides which request the sync queue sends next. */
-export interface RequestScheduler {
+interface RequestScheduler {
   getNextRequest(): SyncRequest | null;
   /** Makes the next upload due at once; its reply carries the journey's status. */
   requestUpload(): void;

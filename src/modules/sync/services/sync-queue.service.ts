@@ -17,7 +17,7 @@ export interface SyncRequest {
   discard?(): Promise<void> | void;
 }
 
-export interface SyncQueue {
+interface SyncQueue {
   /** Sends one request at a time until none is due or one fails. */
   flushQueue(): Promise<void>;
   skipBackoff(): void;

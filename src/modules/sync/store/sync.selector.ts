@@ -6,7 +6,7 @@ import {
   type QueuedCommand,
 } from '../../journey/store/queued-command';
 
-export interface UnsentWork {
+interface UnsentWork {
   pointCount: number;
   /** Oldest first. "I need help" and a missed check-in count as `alert`. */
   commandTypes: QueuedCommand['type'][];
