@@ -15,5 +15,7 @@ export default defineConfig({
     target: ['chrome103', 'firefox100', 'safari15.4'],
     // MapLibre is 1.1 MB. It loads after the status has rendered.
     chunkSizeWarningLimit: 1200,
+    // Compression is expected to take most of the build.
+    rolldownOptions: { checks: { bundlerTimings: false } },
   },
 });

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'preact/hooks';
 import type { MapConfig, OpenShareState } from '../api/api.types.ts';
 import { useColorScheme } from '../hooks/use-color-scheme.hook.ts';
 import { useMapInsets } from '../hooks/use-map-insets.hook.ts';
+import type { MapFailure } from '../hooks/use-map.hook.ts';
 import { useRoute } from '../hooks/use-route.hook.ts';
 import { createJourneyMap, type JourneyMap } from '../map/journey-map.ts';
 import { buildJourneyScene } from '../map/journey-scene.ts';
@@ -14,8 +15,7 @@ interface LiveMapProps {
   journey: OpenShareState;
   styleUrls: MapConfig['styleUrls'];
   hasPollFailed: boolean;
-  /** The browser has no WebGL2. */
-  onUnsupported(): void;
+  onFailure(failure: MapFailure): void;
 }
 
 export function LiveMap({
@@ -23,7 +23,7 @@ export function LiveMap({
   journey,
   styleUrls,
   hasPollFailed,
-  onUnsupported,
+  onFailure,
 }: LiveMapProps): VNode {
   const containerRef = useRef<HTMLDivElement>(null);
   const viewportRef = useRef<HTMLDivElement>(null);
@@ -53,9 +53,10 @@ export function LiveMap({
         isInteractive: true,
         hasZoomButtons: true,
         onPanStart: () => setIsFollowing(false),
+        onStyleError: () => onFailure('styleRequestFailed'),
       });
     } catch {
-      onUnsupported();
+      onFailure('noWebGl');
     }
     mapRef.current?.showScene(scene);
   });

@@ -31,7 +31,7 @@ export function MapPanel({
           journey={journey}
           styleUrls={map.styleUrls}
           hasPollFailed={hasPollFailed}
-          onUnsupported={map.onUnsupported}
+          onFailure={map.onFailure}
         />
       )}
       {journey && map.status !== 'ready' && (

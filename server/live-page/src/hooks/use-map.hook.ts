@@ -1,9 +1,11 @@
-import { useState } from 'preact/hooks';
+import { useEffect, useState } from 'preact/hooks';
 import type { LatLng } from '../../../src/domain/location.ts';
 import type { MapConfig, OpenShareState } from '../api/api.types.ts';
 import { fetchJson } from '../api/fetch-json.ts';
 import type * as LiveMapModule from '../components/live-map.component.tsx';
 import { useResource } from './use-resource.hook.ts';
+
+export type MapFailure = 'noWebGl' | 'styleRequestFailed';
 
 export type MapState =
   | { status: 'loading' | 'outsideRegion' | 'unavailable' }
@@ -11,7 +13,7 @@ export type MapState =
       status: 'ready';
       LiveMap: typeof LiveMapModule.LiveMap;
       styleUrls: MapConfig['styleUrls'];
-      onUnsupported(): void;
+      onFailure(failure: MapFailure): void;
     };
 
 function importLiveMap(): Promise<typeof LiveMapModule> {
@@ -30,7 +32,7 @@ function isInRegion({ lat, lng }: LatLng, { bounds }: MapConfig): boolean {
 
 /** Downloads the map's code only once `journey` is on screen and inside the map data. */
 export function useMap(journey: OpenShareState | null): MapState {
-  const [isUnsupported, setIsUnsupported] = useState(false);
+  const [failure, setFailure] = useState<MapFailure | null>(null);
   const config = useResource(
     journey && '/map/config',
     fetchJson<MapConfig>,
@@ -46,7 +48,13 @@ export function useMap(journey: OpenShareState | null): MapState {
     journey,
   );
 
-  if (isUnsupported || config.hasFailed || module.hasFailed) {
+  // Each successful poll retries the style.
+  useEffect(
+    () => setFailure(current => (current === 'noWebGl' ? current : null)),
+    [journey],
+  );
+
+  if (failure || config.hasFailed || module.hasFailed) {
     return { status: 'unavailable' };
   }
   if (config.value && module.value) {
@@ -54,7 +62,7 @@ export function useMap(journey: OpenShareState | null): MapState {
       status: 'ready',
       LiveMap: module.value.LiveMap,
       styleUrls: config.value.styleUrls,
-      onUnsupported: () => setIsUnsupported(true),
+      onFailure: setFailure,
     };
   }
   return { status: isCovered === false ? 'outsideRegion' : 'loading' };

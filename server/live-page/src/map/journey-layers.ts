@@ -5,6 +5,11 @@ import type { MapScene } from './map-scene.ts';
 
 const SOURCE_ID = 'journey';
 const COLORS = { route: '#1B9BD7', travelled: '#94A3B8' };
+// Street names are drawn over the route. The wide layer keeps it continuous behind them.
+const LINE_LAYERS = [
+  { id: 'journey-route-halo', widthPx: 17, opacity: 0.18 },
+  { id: 'journey-route', widthPx: 5, opacity: 1 },
+];
 
 /** Keeps longitudes within 180° of the first, so a line can cross the antimeridian. */
 export function convertToPositions(coordinates: LatLng[]): [number, number][] {
@@ -45,17 +50,22 @@ export function addJourneyLayers(map: MapLibreMap, scene: MapScene): void {
   const firstLabelLayerId = map
     .getStyle()
     .layers.find(({ type }) => type === 'symbol')?.id;
-  map.addLayer(
-    {
-      id: 'journey-route',
-      type: 'line',
-      source: SOURCE_ID,
-      filter: ['==', ['geometry-type'], 'LineString'],
-      layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: { 'line-color': ['get', 'color'], 'line-width': 5 },
-    },
-    firstLabelLayerId,
-  );
+  for (const { id, widthPx, opacity } of LINE_LAYERS) {
+    map.addLayer(
+      {
+        id,
+        type: 'line',
+        source: SOURCE_ID,
+        layout: { 'line-cap': 'round', 'line-join': 'round' },
+        paint: {
+          'line-color': ['get', 'color'],
+          'line-width': widthPx,
+          'line-opacity': opacity,
+        },
+      },
+      firstLabelLayerId,
+    );
+  }
 }
 
 export function updateJourneyLayers(map: MapLibreMap, scene: MapScene): void {

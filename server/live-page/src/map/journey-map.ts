@@ -2,6 +2,7 @@ import {
   LngLatBounds,
   Map as MapLibreMap,
   NavigationControl,
+  type PaddingOptions,
   setWorkerUrl,
 } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
@@ -18,7 +19,8 @@ import './journey-map.css';
 
 const STREET_ZOOM = 15.5;
 const MAX_ZOOM = 19;
-const EDGE_PADDING_PX = 32;
+const MIN_EDGE_PADDING_PX = 28;
+const EDGE_PADDING_FRACTION = 0.16;
 const CAMERA_DURATION_MS = 700;
 
 setWorkerUrl(workerUrl);
@@ -28,11 +30,32 @@ export interface JourneyMapOptions {
   hasZoomButtons?: boolean;
   onPanStart?(): void;
   onPanEnd?(center: LatLng): void;
+  onStyleError?(): void;
 }
 
 export interface JourneyMap {
   showScene(scene: MapScene): void;
   remove(): void;
+}
+
+function getPadding(
+  { clientWidth, clientHeight }: HTMLElement,
+  { top = 0, bottom = 0, left = 0 }: MapScene['insets'] = {},
+): PaddingOptions {
+  const shorterSidePx = Math.min(
+    clientWidth - left,
+    clientHeight - top - bottom,
+  );
+  const edgePx = Math.max(
+    MIN_EDGE_PADDING_PX,
+    EDGE_PADDING_FRACTION * shorterSidePx,
+  );
+  return {
+    top: top + edgePx,
+    bottom: bottom + edgePx,
+    left: left + edgePx,
+    right: edgePx,
+  };
 }
 
 function fitCamera(
@@ -51,12 +74,7 @@ function fitCamera(
     maxZoom: STREET_ZOOM,
     linear: true,
     duration: durationMs,
-    padding: {
-      top: EDGE_PADDING_PX + (insets?.top ?? 0),
-      bottom: EDGE_PADDING_PX + (insets?.bottom ?? 0),
-      left: EDGE_PADDING_PX + (insets?.left ?? 0),
-      right: EDGE_PADDING_PX,
-    },
+    padding: getPadding(map.getContainer(), insets),
   });
 }
 
@@ -87,6 +105,12 @@ function createBaseMap(
   container.ariaBusy = 'true';
   map.on('dataloading', () => (container.ariaBusy = 'true'));
   map.on('idle', () => (container.ariaBusy = 'false'));
+  map.on('error', ({ error }) => {
+    console.error(error);
+    if (!map.getStyle()) {
+      options.onStyleError?.();
+    }
+  });
   // Only a move that the viewer made has an originalEvent.
   map.on(
     'movestart',

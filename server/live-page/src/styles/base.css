@@ -6,15 +6,16 @@
 body {
   background: var(--background);
   color: var(--text-primary);
-  font: var(--font-body);
+  word-spacing: 0.05em;
   overflow-wrap: anywhere;
   -webkit-text-size-adjust: 100%;
   -webkit-tap-highlight-color: transparent;
 }
 
 /* A browser downloads a font on its first use, which must not delay the status. */
-.page[data-status='loading'] *,
-body:not(:has(.page:not([data-status='loading']))) {
+body,
+.page[data-status='loading'],
+.page[data-status='loading'] * {
   font-family: system-ui, sans-serif;
 }
 
@@ -44,8 +45,8 @@ strong {
 
 .icon {
   flex: none;
-  width: 20px;
-  height: 20px;
+  width: 1.25rem;
+  height: 1.25rem;
 
   .ionicon {
     display: block;
@@ -66,8 +67,8 @@ strong {
   display: grid;
   flex: none;
   place-items: center;
-  width: 42px;
-  height: 42px;
+  width: 2.625rem;
+  height: 2.625rem;
   border-radius: 50%;
   background: var(--tone-tint);
   color: var(--tone-text);
@@ -107,7 +108,7 @@ strong {
 
 .button {
   min-height: 54px;
-  padding: 6px 14px;
+  padding: 6px 10px;
   border-color: var(--control-border);
   border-radius: 14px;
 

@@ -104,7 +104,7 @@
   display: none;
   font: var(--font-caption);
 
-  @media (pointer: fine) {
+  @media (min-width: 45em) {
     display: block;
   }
 }
@@ -156,6 +156,10 @@
 @container (max-width: 21.5rem) {
   .row .icon-circle {
     display: none;
+  }
+
+  .figure {
+    flex-basis: auto;
   }
 }
 

@@ -3,6 +3,7 @@
   grid-template-columns: minmax(0, 1fr);
   min-height: 100vh;
   min-height: 100svh;
+  font: var(--font-body);
 }
 
 .brand {
@@ -77,7 +78,6 @@
 
     .sheet {
       border-radius: var(--sheet-radius);
-      outline: 1px solid var(--border);
     }
   }
 

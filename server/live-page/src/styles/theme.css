@@ -22,7 +22,9 @@
   --primary-text: light-dark(#0c74a8, #5cc2f2);
   --primary-tint: light-dark(#e6f4fb, #12304a);
   --warning-text: light-dark(#92400e, #fcd34d);
-  --shadow: 0 4px 24px light-dark(rgb(15 23 42 / 14%), rgb(0 0 0 / 45%));
+  --shadow:
+    0 0 0 1px light-dark(rgb(15 23 42 / 6%), #3a4a66),
+    0 4px 24px light-dark(rgb(15 23 42 / 14%), rgb(0 0 0 / 45%));
 
   --font-family: 'Plus Jakarta Sans Variable', system-ui, sans-serif;
   --font-display: 800 1.75rem/1.22 var(--font-family);
