@@ -24,6 +24,14 @@ export interface NewMessage {
   content: MessageContent;
 }
 
+/** An `ended` message supersedes an unresolved alert, so it needs that alert's fallback. */
+function isRequestForHelp(content: MessageContent): boolean {
+  return (
+    content.kind === 'alert' ||
+    (content.kind === 'ended' && content.hasUnresolvedAlert)
+  );
+}
+
 /**
  * Adds `messages` to the outbox, in order. `transaction` must hold the
  * `FOR UPDATE` lock of each message's journey, or have inserted that journey.
@@ -74,7 +82,7 @@ export async function enqueueMessages(
     const channel = fallbackRecipientIds.has(recipientId)
       ? 'sms'
       : message.channel;
-    const hasDeadline = channel === 'whatsapp' && content.kind === 'alert';
+    const hasDeadline = channel === 'whatsapp' && isRequestForHelp(content);
     return {
       journeyId,
       recipientId,

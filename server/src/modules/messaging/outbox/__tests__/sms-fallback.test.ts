@@ -158,6 +158,20 @@ describe('the 30 s delivery deadline', () => {
     expect(kannel.messages).toEqual([]);
   });
 
+  it('passes to the ended message of a journey cancelled during its alert', async () => {
+    const { kannel, recipient, advanceTime } = await buildAppWithRecipient();
+    await recipient.sendMessages('alert');
+    await recipient.sendMessages(
+      buildContent('ended', { hasUnresolvedAlert: true }),
+    );
+
+    await advanceTime(30_000);
+
+    expect(kannel.messages).toMatchObject([
+      { text: expect.stringContaining('may still need help') },
+    ]);
+  });
+
   it('is not postponed by a second alert, whose text the SMS carries', async () => {
     const { kannel, recipient, advanceTime } = await buildAppWithRecipient();
     await recipient.sendMessages('alert');
