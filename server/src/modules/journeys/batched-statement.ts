@@ -1,20 +1,42 @@
 import DataLoader from 'dataloader';
 import type { Pool } from 'pg';
 
-/** A request waits at most this long for its batch, and not at all on an idle server. */
-const BATCH_INTERVAL_MS = 20;
-const MAX_REQUESTS_PER_BATCH = 200;
+/** The longest time that a request waits for its batch to fill. */
+const BATCH_TIMEOUT_MS = 20;
+const MAX_REQUESTS_PER_BATCH = 32;
 
 export type BatchedStatement<Request, Row> = (
   request: Request,
 ) => Promise<Row | undefined>;
 
-function createBatchScheduler(): (dispatchBatch: () => void) => void {
-  let dispatchTimeMs = -Infinity;
-  return dispatchBatch => {
-    const nowMs = performance.now();
-    dispatchTimeMs = Math.max(nowMs, dispatchTimeMs + BATCH_INTERVAL_MS);
-    setTimeout(dispatchBatch, dispatchTimeMs - nowMs);
+interface BatchScheduler {
+  scheduleBatch(dispatchBatch: () => void): void;
+  countRequest(): void;
+}
+
+/** Dispatches a batch when it is full or its timeout has passed. */
+function createBatchScheduler(): BatchScheduler {
+  let requestCount = 0;
+  let flushBatch: (() => void) | undefined;
+  return {
+    scheduleBatch(dispatchBatch) {
+      // After a batch of one the server is nearly idle, and waiting would only add latency.
+      const timer = setTimeout(
+        dispatchBatch,
+        requestCount > 1 ? BATCH_TIMEOUT_MS : 0,
+      );
+      requestCount = 0;
+      flushBatch = () => {
+        clearTimeout(timer);
+        dispatchBatch();
+      };
+    },
+    countRequest() {
+      requestCount += 1;
+      if (requestCount === MAX_REQUESTS_PER_BATCH) {
+        flushBatch?.();
+      }
+    },
   };
 }
 
@@ -27,6 +49,7 @@ export function createBatchedStatement<
   Request extends object,
   Row extends object,
 >(pool: Pool, name: string, text: string): BatchedStatement<Request, Row> {
+  const { scheduleBatch, countRequest } = createBatchScheduler();
   const loader = new DataLoader<Request, Row | undefined>(
     async requests => {
       const values = [
@@ -45,8 +68,12 @@ export function createBatchedStatement<
     {
       cache: false,
       maxBatchSize: MAX_REQUESTS_PER_BATCH,
-      batchScheduleFn: createBatchScheduler(),
+      batchScheduleFn: scheduleBatch,
     },
   );
-  return request => loader.load(request);
+  return request => {
+    const row = loader.load(request);
+    countRequest();
+    return row;
+  };
 }

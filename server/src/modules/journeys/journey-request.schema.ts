@@ -18,10 +18,8 @@ import { vehicleSchema } from './journey.schema.ts';
 
 const EARTH_CIRCUMFERENCE_M = 40_075_000;
 const MAX_SEQUENCE_NUMBER = 1_000_000;
+const ID_DESCRIPTION = 'Makes a retry idempotent';
 
-const idSchema = Type.Optional(
-  Type.String({ ...uuidSchema, description: 'Makes a retry idempotent' }),
-);
 const occurredAtSchema = Type.Optional(
   Type.String({ ...requestTimeSchema, description: 'Defaults to now' }),
 );
@@ -53,7 +51,9 @@ export const vehicleRequestSchema = Type.Partial(vehicleSchema, {
 
 export const startJourneyRequestSchema = Type.Object(
   {
-    id: idSchema,
+    id: Type.Optional(
+      Type.String({ ...uuidSchema, description: ID_DESCRIPTION }),
+    ),
     mode: journeyModeSchema,
     origin: latLngSchema,
     destination: placeSchema,
@@ -86,7 +86,16 @@ export const checkInRequestSchema = Type.Object(
 );
 
 export const alertRequestSchema = Type.Object(
-  { id: idSchema, ...commandProperties },
+  {
+    id: Type.Optional(
+      Type.String({
+        ...createTextSchema(64),
+        minLength: 1,
+        description: ID_DESCRIPTION,
+      }),
+    ),
+    ...commandProperties,
+  },
   { title: 'AlertRequest' },
 );
 

@@ -38,14 +38,13 @@ export function requestReroute(
   plan: JourneyPlan,
   answerPoint: LocationPoint | null,
 ): JourneyChange {
-  if (
-    !answerPoint ||
-    !isOpenState(change.journey.safety.state) ||
-    !isOffRoute(plan, answerPoint)
-  ) {
-    return change;
-  }
-  const rerouteOrigin = { lat: answerPoint.lat, lng: answerPoint.lng };
+  const needsRoute =
+    answerPoint &&
+    isOpenState(change.journey.safety.state) &&
+    isOffRoute(plan, answerPoint);
+  const rerouteOrigin = needsRoute
+    ? { lat: answerPoint.lat, lng: answerPoint.lng }
+    : null;
   return { ...change, journey: { ...change.journey, rerouteOrigin } };
 }
 

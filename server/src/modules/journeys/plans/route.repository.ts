@@ -1,8 +1,6 @@
 import polylineCodec from '@mapbox/polyline';
 import type { Database } from '../../../database/connection.ts';
-import type { LatLng } from '../../../domain/index.ts';
-
-const POLYLINE_PRECISION = 6;
+import { type LatLng, POLYLINE_PRECISION } from '../../../domain/index.ts';
 
 interface RouteKey {
   /** The journey's id. */
