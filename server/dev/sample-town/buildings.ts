@@ -16,6 +16,7 @@ import type { Shape, Street, TownPlan } from './town-plan.ts';
 import { listVenueTags } from './venues.ts';
 
 const MIN_SETBACK_M = 7;
+const RETRY_STEP_M = 7;
 
 type LotSize = Record<'widthM' | 'depthM' | 'gapM' | 'setbackM', Range>;
 
@@ -26,8 +27,8 @@ const OLD_TOWN_LOT: LotSize = {
   setbackM: [8, 9],
 };
 const SUBURBAN_LOT: LotSize = {
-  widthM: [14, 30],
-  depthM: [11, 14],
+  widthM: [16, 38],
+  depthM: [12, 15],
   gapM: [4, 8],
   setbackM: [12, 14],
 };
@@ -45,15 +46,13 @@ export function createBuildings(
 
   for (const street of streets) {
     for (const side of ['left', 'right'] as const) {
-      for (const points of listFootprints(plan, street, side).filter(
-        reserveFootprint,
-      )) {
+      for (const points of reserveLots(plan, street, side, reserveFootprint)) {
         const key = `${street.tags.name} ${side}`;
         const houseNumber =
           (lastHouseNumbers.get(key) ?? (side === 'left' ? -1 : 0)) + 2;
         lastHouseNumbers.set(key, houseNumber);
         const building: Shape = {
-          type: 'area',
+          type: 'rectangle',
           points,
           tags: createAddressTags(street, houseNumber),
         };
@@ -71,10 +70,11 @@ export function createBuildings(
   return buildings;
 }
 
-function listFootprints(
+function reserveLots(
   plan: TownPlan,
   street: Street,
   side: 'left' | 'right',
+  reserveFootprint: (footprint: Polygon) => boolean,
 ): Polygon[] {
   const { getNumber } = plan.random;
   const axis = getAxis(street);
@@ -90,14 +90,17 @@ function listFootprints(
     const endM = startM + getNumber(...lot.widthM);
     const frontM = getNumber(...lot.setbackM);
     const backM = frontM + getNumber(...lot.depthM);
-    footprints.push(
-      createRectangle(
-        axis,
-        [startM, endM],
-        side === 'left' ? [frontM, backM] : [-backM, -frontM],
-      ),
+    const footprint = createRectangle(
+      axis,
+      [startM, endM],
+      side === 'left' ? [frontM, backM] : [-backM, -frontM],
     );
-    startM = endM + getNumber(...lot.gapM);
+    if (reserveFootprint(footprint)) {
+      footprints.push(footprint);
+      startM = endM + getNumber(...lot.gapM);
+    } else {
+      startM += RETRY_STEP_M;
+    }
   }
   return footprints;
 }

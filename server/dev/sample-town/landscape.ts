@@ -63,8 +63,8 @@ function createCoast({ seafront, outline }: TownPlan): Shape[] {
       tags: { natural: 'beach', name: 'Silver Sands' },
     },
     {
-      type: 'area',
-      points: createRectangle(seafront, [412, 430], [-380, -10]),
+      type: 'rectangle',
+      points: createRectangle(seafront, [412, 430], [-10, -380]),
       tags: { man_made: 'pier', tourism: 'attraction', name: 'Victoria Pier' },
     },
   ];
@@ -114,8 +114,8 @@ function createRailway({ outline }: TownPlan): Shape[] {
   return [
     ...tracks,
     {
-      type: 'area',
-      points: createRectangle(RAILWAY, [-85, 85], [-26, 26]),
+      type: 'rectangle',
+      points: createRectangle(RAILWAY, [-85, 85], [-28, 2]),
       tags: {
         building: 'train_station',
         railway: 'station',

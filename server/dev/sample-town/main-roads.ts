@@ -96,6 +96,12 @@ function createStraightRoads(
       outline,
       shiftAxis(RAILWAY, -RAILWAY_MARGIN_M),
     ],
+    [
+      'Sidings Road',
+      'residential',
+      outline,
+      shiftAxis(RAILWAY, RAILWAY_MARGIN_M),
+    ],
   ];
   return roads.map(([name, highway, area, axis]) => ({
     ...getChord(area, axis),

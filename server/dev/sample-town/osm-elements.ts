@@ -11,7 +11,7 @@ import {
   type Point,
   type Segment,
 } from './plane-geometry.ts';
-import { getCoordinates } from './projection.ts';
+import { getCoordinates, warpPoint, warpRectangle } from './projection.ts';
 import type { Shape } from './town-plan.ts';
 
 /** Short enough for a line to look smooth after the projection has bent it. */
@@ -33,21 +33,28 @@ export function createOsmElements(shapes: Shape[]): OsmElement[] {
     return node;
   }
 
-  for (const { type, points, tags } of shapes.filter(
-    shape => shape.points.length > 0,
-  )) {
-    if (type === 'point') {
-      getNode(points[0]!).tags = tags;
-      continue;
+  for (const shape of shapes.filter(({ points }) => points.length > 0)) {
+    const nodes = traceShape(shape).map(getNode);
+    if (shape.type === 'point') {
+      nodes[0]!.tags = shape.tags;
+    } else {
+      const refs = nodes
+        .filter((node, index) => node !== nodes[index - 1])
+        .map(({ id }) => id);
+      ways.push({ type: 'way', id: ways.length + 1, refs, tags: shape.tags });
     }
-    const segments = type === 'area' ? listEdges(points) : listSegments(points);
-    const nodeIds = [points[0]!, ...segments.flatMap(subdivideSegment)].map(
-      point => getNode(point).id,
-    );
-    const refs = nodeIds.filter((id, index) => id !== nodeIds[index - 1]);
-    ways.push({ type: 'way', id: ways.length + 1, refs, tags });
   }
   return [...nodesByKey.values(), ...ways];
+}
+
+/** The warped vertices of `shape`. An area ends with its first vertex. */
+function traceShape({ type, points }: Shape): Point[] {
+  if (type === 'rectangle') {
+    const corners = warpRectangle(points);
+    return [...corners, corners[0]!];
+  }
+  const segments = type === 'area' ? listEdges(points) : listSegments(points);
+  return [points[0]!, ...segments.flatMap(subdivideSegment)].map(warpPoint);
 }
 
 /** The points after the start of `segment`, up to and including its end. */

@@ -1,5 +1,13 @@
 import type { Bounds } from '../../src/modules/regions/region.types.ts';
-import { CENTRE, type Point, projectPoint } from './plane-geometry.ts';
+import {
+  CENTRE,
+  createRectangle,
+  getAxis,
+  getDistance,
+  type Point,
+  type Polygon,
+  projectPoint,
+} from './plane-geometry.ts';
 import { RIVER } from './town-plan.ts';
 
 /** On the Dogger Bank in the North Sea, over 150 km from any real town. */
@@ -11,9 +19,8 @@ const METRES_PER_DEGREE_LNG =
 
 const WARPED_CENTRE = warpPoint(CENTRE);
 
-/** Converts a point of the plan to coordinates. `CENTRE` maps to `SAMPLE_TOWN_CENTRE`. */
-export function getCoordinates(point: Point): { lat: number; lon: number } {
-  const { x, y } = warpPoint(point);
+/** Converts a warped point to coordinates. The town centre maps to `SAMPLE_TOWN_CENTRE`. */
+export function getCoordinates({ x, y }: Point): { lat: number; lon: number } {
   return {
     lat: SAMPLE_TOWN_CENTRE.lat + (y - WARPED_CENTRE.y) / METRES_PER_DEGREE_LAT,
     lon: SAMPLE_TOWN_CENTRE.lng + (x - WARPED_CENTRE.x) / METRES_PER_DEGREE_LNG,
@@ -31,7 +38,7 @@ export function getTownBounds(halfWidthM: number): Bounds {
 }
 
 /** A smooth displacement that curves the streets and the coast, and makes the river meander. */
-function warpPoint(point: Point): Point {
+export function warpPoint(point: Point): Point {
   const { x, y } = point;
   const { alongM, leftM } = projectPoint(RIVER, point);
   const meanderM =
@@ -44,4 +51,19 @@ function warpPoint(point: Point): Point {
       13 * Math.sin((x * 1.3 - y) / 210) +
       meanderM,
   };
+}
+
+/** Warps a rectangle and restores its right angles. */
+export function warpRectangle(rectangle: Polygon): Polygon {
+  const [start, end, opposite] = rectangle.map(warpPoint) as [
+    Point,
+    Point,
+    Point,
+  ];
+  const axis = getAxis({ start, end });
+  return createRectangle(
+    axis,
+    [0, getDistance(start, end)],
+    [0, projectPoint(axis, opposite).leftM],
+  );
 }

@@ -37,7 +37,7 @@ export interface Street extends Segment {
 }
 
 export interface Shape {
-  type: 'point' | 'line' | 'area';
+  type: 'point' | 'line' | 'area' | 'rectangle';
   points: Point[];
   tags: OsmTags;
 }

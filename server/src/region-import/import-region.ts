@@ -14,6 +14,7 @@ import {
   replaceActiveRegion,
 } from '../modules/regions/region.repository.ts';
 import type { Region } from '../modules/regions/region.types.ts';
+import { validateHeapLimit } from './heap-limit.ts';
 import { vacuumRegionTables, withImportLock } from './import.repository.ts';
 import { validatePbfFile } from './osm/pbf-file.ts';
 import { readExtract } from './osm/read-extract.ts';
@@ -54,7 +55,8 @@ export async function importRegion(
   filePath: string,
   onProgress: ProgressListener = () => {},
 ): Promise<ImportResult> {
-  await validatePbfFile(filePath);
+  const { sizeMb } = await validatePbfFile(filePath);
+  validateHeapLimit(sizeMb);
   await mkdir(getRegionsDirectory(dependencies.dataDirectory), {
     recursive: true,
   });

@@ -31,5 +31,7 @@ export function withImportLock<Result>(
 /** Until a vacuum, index scans also visit the replaced region's rows. */
 export async function vacuumRegionTables(database: Database): Promise<void> {
   // Truncation takes an exclusive lock, which would block searches and tile requests.
-  await sql`vacuum (analyze, truncate false) places, tiles`.execute(database);
+  await sql`vacuum (analyze, truncate false) places, place_terms, tiles`.execute(
+    database,
+  );
 }

@@ -1,11 +1,17 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
 import path from 'node:path';
-import { systemClock } from '../clock.ts';
-import { loadConfig } from '../config.ts';
-import { createDatabase, createPool } from '../database/connection.ts';
-import { migrateDatabase } from '../database/migrate.ts';
-import { importRegion } from './import-region.ts';
-import { withProgressDisplay } from './progress-display.ts';
-import { RegionImportError } from './region-import-error.ts';
+import { getRequiredHeapMib } from './heap-limit.ts';
+import { validatePbfFile } from './osm/pbf-file.ts';
+import {
+  RegionImportError,
+  reportImportFailure,
+} from './region-import-error.ts';
+
+const IMPORT_PROCESS_PATH = path.join(
+  import.meta.dirname,
+  `import-process${path.extname(import.meta.filename)}`,
+);
 
 async function runImportCommand([
   fileArgument,
@@ -20,38 +26,23 @@ async function runImportCommand([
   }
   // npm runs scripts in the package directory and passes the caller's directory as INIT_CWD.
   const filePath = path.resolve(process.env.INIT_CWD ?? '.', fileArgument);
-  const config = loadConfig();
-  const pool = createPool(config.DATABASE_URL, 1);
-  const database = createDatabase(pool);
-  try {
-    await migrateDatabase(database).catch((error: NodeJS.ErrnoException) => {
-      throw new RegionImportError(
-        `Cannot prepare the database at DATABASE_URL: ${error.message || error.code}`,
-      );
-    });
-    const { region, placeCount, tileCount } = await withProgressDisplay(
-      onProgress =>
-        importRegion(
-          {
-            database,
-            clock: systemClock,
-            dataDirectory: config.DATA_DIRECTORY,
-          },
-          filePath,
-          onProgress,
-        ),
+  const { sizeMb } = await validatePbfFile(filePath);
+
+  // The heap limit is fixed when a process starts. The default is too low for a
+  // large file, and for a small one it lets garbage reach three times the live data.
+  const importProcess = fork(IMPORT_PROCESS_PATH, [filePath], {
+    execArgv: [
+      ...process.execArgv,
+      `--max-old-space-size=${getRequiredHeapMib(sizeMb)}`,
+    ],
+  });
+  await once(importProcess, 'exit');
+  if (importProcess.exitCode === null) {
+    throw new RegionImportError(
+      `The import was ended by ${importProcess.signalCode}. It may have run out of memory.`,
     );
-    console.log(
-      `Imported ${region.fileName} in ${process.uptime().toFixed(1)} s: ${placeCount} places, ${tileCount} tiles.`,
-    );
-  } finally {
-    await pool.end();
   }
+  process.exitCode = importProcess.exitCode;
 }
 
-try {
-  await runImportCommand(process.argv.slice(2));
-} catch (error) {
-  console.error(error instanceof RegionImportError ? error.message : error);
-  process.exitCode = 1;
-}
+await runImportCommand(process.argv.slice(2)).catch(reportImportFailure);

@@ -6,10 +6,10 @@ const STAGES: Record<
   ImportStage,
   { label: string; start: number; end: number }
 > = {
-  reading: { label: 'Reading the extract', start: 0, end: 15 },
-  routing: { label: 'Building the routing graph', start: 15, end: 55 },
-  places: { label: 'Indexing places', start: 55, end: 80 },
-  tiles: { label: 'Building tiles', start: 80, end: 100 },
+  reading: { label: 'Reading the extract', start: 0, end: 12 },
+  routing: { label: 'Building the routing graph', start: 12, end: 40 },
+  places: { label: 'Indexing places', start: 40, end: 78 },
+  tiles: { label: 'Building tiles', start: 78, end: 100 },
 };
 
 /** Shows a progress bar on standard error, from the first report of `operation` until it settles. */
@@ -20,6 +20,7 @@ export async function withProgressDisplay<Result>(
     {
       format: '{bar} {percentage}% {label}',
       noTTYOutput: true,
+      notTTYSchedule: 5000,
       linewrap: true,
     },
     Presets.shades_classic,

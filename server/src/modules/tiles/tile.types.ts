@@ -46,7 +46,6 @@ export interface KindsByLayer {
     | 'district'
     | 'neighbourhood'
     | 'station'
-    | 'hospital'
     | 'landmark'
     | 'venue'
     | 'park'

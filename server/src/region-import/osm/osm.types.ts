@@ -14,7 +14,7 @@ export type OsmGeometry =
   | { type: 'MultiPolygon'; coordinates: Ring[][] };
 
 /**
- * A tagged node, way or multipolygon relation with resolved coordinates. A line with missing nodes
+ * A tagged way or multipolygon, or a node with a name or a house number. A way with missing nodes
  * becomes one feature for each run of present nodes.
  */
 export interface OsmFeature {

@@ -6,7 +6,7 @@ import { type OSMOptions, OSMTransform } from 'osm-pbf-parser-node';
 import { RegionImportError } from '../region-import-error.ts';
 import type { OsmElement } from './osm.types.ts';
 
-export const MAX_FILE_SIZE_MB = 100;
+const MAX_FILE_SIZE_MB = 100;
 
 /** The type of the first block, which follows a 4-byte length and a 2-byte field prefix. */
 const SIGNATURE = { text: 'OSMHeader', start: 6, end: 14 };
@@ -18,16 +18,11 @@ export interface PbfHeader {
 }
 
 /** Checks the size, the signature and the block framing without decompressing the data. */
-export async function validatePbfFile(filePath: string): Promise<void> {
+export async function validatePbfFile(
+  filePath: string,
+): Promise<{ sizeMb: number }> {
   const sizeMb = (await getFileSize(filePath)) / 1e6;
-  if (sizeMb === 0) {
-    throw new RegionImportError(`${filePath} is empty (0 bytes).`);
-  }
-  if (sizeMb > MAX_FILE_SIZE_MB) {
-    throw new RegionImportError(
-      `${filePath} is too large: ${Math.ceil(sizeMb)} MB, and the limit is ${MAX_FILE_SIZE_MB} MB. Cut out a smaller area with "osmium extract".`,
-    );
-  }
+  validateFileSize(filePath, sizeMb);
   const signature = await buffer(
     createReadStream(filePath, { start: SIGNATURE.start, end: SIGNATURE.end }),
   );
@@ -37,6 +32,7 @@ export async function validatePbfFile(filePath: string): Promise<void> {
     );
   }
   await parseBlocks(filePath, { writeRaw: true }, () => {});
+  return { sizeMb };
 }
 
 /** Calls `onBlock` for the header block and then for each data block, in file order. */
@@ -71,6 +67,17 @@ export async function parseBlocks(
       { cause },
     );
   });
+}
+
+function validateFileSize(filePath: string, sizeMb: number): void {
+  if (sizeMb === 0) {
+    throw new RegionImportError(`${filePath} is empty (0 bytes).`);
+  }
+  if (sizeMb > MAX_FILE_SIZE_MB) {
+    throw new RegionImportError(
+      `${filePath} is too large: ${Math.ceil(sizeMb)} MB, and the limit is ${MAX_FILE_SIZE_MB} MB. Cut out a smaller area with "osmium extract".`,
+    );
+  }
 }
 
 async function getFileSize(filePath: string): Promise<number> {

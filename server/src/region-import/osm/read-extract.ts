@@ -78,12 +78,19 @@ function createFeatures(
     return [];
   }
   if (element.type === 'node') {
-    return [
-      {
-        tags,
-        geometry: { type: 'Point', coordinates: [element.lon, element.lat] },
-      },
-    ];
+    // Trees, crossings and street lamps can be half of an extract's features, and nothing uses them.
+    const isPlace = tags.name || tags['addr:housenumber'];
+    return isPlace
+      ? [
+          {
+            tags,
+            geometry: {
+              type: 'Point',
+              coordinates: [element.lon, element.lat],
+            },
+          },
+        ]
+      : [];
   }
   const geometries =
     element.type === 'way'

@@ -1,7 +1,6 @@
 import { gzipSync } from 'node:zlib';
-import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import Flatbush from 'flatbush';
-import GeoJSONVT, { type LegacyTile } from 'geojson-vt';
+import GeoJSONVT from 'geojson-vt';
 import type { Bounds } from '../../modules/regions/region.types.ts';
 import {
   MAX_TILE_ZOOM,
@@ -9,15 +8,19 @@ import {
   type TileAddress,
 } from '../../modules/tiles/tile.types.ts';
 import { getBounds, listPositions } from '../osm/geometry.ts';
-import type { MapFeature, MapProperties } from './map-features.ts';
+import { encodeTile, TILE_EXTENT } from './encode-tile.ts';
+import type { MapFeature } from './map-features.ts';
 import { getTileBounds, listTileAddresses } from './tile-grid.ts';
 
 /**
- * A GeoJSONVT index retains every tile that it has cut. Features that appear at this zoom level or
- * later, which are most, therefore get a temporary index for each tile of this level.
+ * A GeoJSONVT index retains every tile that it has cut. To bound memory, each tile at the first
+ * level of a band gets a temporary index of its features that appear within that band.
  */
-const DETAIL_ZOOM = 12;
-const TILE_EXTENT = 4096;
+const ZOOM_BANDS = [
+  { firstZoom: 0, lastZoom: 11 },
+  { firstZoom: 12, lastZoom: 13 },
+  { firstZoom: 14, lastZoom: MAX_TILE_ZOOM },
+];
 
 /** Yields each tile within `bounds` that has content. */
 export function* buildTiles(
@@ -25,25 +28,26 @@ export function* buildTiles(
   bounds: Bounds,
   onProgress: (completedFraction: number) => void,
 ): Generator<Tile> {
-  const overviewIndex = createTileIndex(
-    features.filter(({ properties }) => properties.minZoom < DETAIL_ZOOM),
-  );
-  const spatialIndex = createSpatialIndex(features);
-  let detailIndex = createTileIndex([]);
+  if (features.length === 0) {
+    return;
+  }
+  const findTileFeatures = createFeatureFinder(features);
+  const indexesByZoom: (GeoJSONVT | undefined)[] = [];
 
   const addresses = [...listTileAddresses(bounds)];
   for (const [addressIndex, address] of addresses.entries()) {
-    if (address.zoom === DETAIL_ZOOM) {
-      detailIndex = createTileIndex(
-        findDetailFeatures(features, spatialIndex, address),
-      );
-    }
-    const tileData = encodeTile(
-      address.zoom < DETAIL_ZOOM
-        ? [overviewIndex]
-        : [overviewIndex, detailIndex],
-      address,
+    const { zoom, x, y } = address;
+    const band = ZOOM_BANDS.find(({ firstZoom }) => firstZoom === zoom);
+    // The order is depth first, so the remaining indexes are those of the tile's ancestors.
+    indexesByZoom.splice(zoom);
+    indexesByZoom.push(
+      band && createTileIndex(findTileFeatures(address), band),
     );
+
+    const tileFeatures = indexesByZoom.flatMap(
+      index => index?.getTileRaw(zoom, x, y)?.features ?? [],
+    );
+    const tileData = encodeTile(tileFeatures, zoom);
     if (tileData.length > 0) {
       yield { ...address, gzipData: gzipSync(tileData) };
     }
@@ -51,49 +55,36 @@ export function* buildTiles(
   }
 }
 
-function createTileIndex(features: MapFeature[]): GeoJSONVT {
+function createTileIndex(
+  features: MapFeature[],
+  { firstZoom, lastZoom }: (typeof ZOOM_BANDS)[number],
+): GeoJSONVT {
+  const bandFeatures = features.filter(
+    ({ properties: { minZoom } }) =>
+      minZoom >= firstZoom && minZoom <= lastZoom,
+  );
   return new GeoJSONVT(
-    { type: 'FeatureCollection', features },
+    { type: 'FeatureCollection', features: bandFeatures },
     { maxZoom: MAX_TILE_ZOOM, indexMaxZoom: 0, extent: TILE_EXTENT },
   );
 }
 
-function createSpatialIndex(features: MapFeature[]): Flatbush {
-  const index = new Flatbush(features.length);
+function createFeatureFinder(
+  features: MapFeature[],
+): (address: TileAddress) => MapFeature[] {
+  const spatialIndex = new Flatbush(features.length);
   for (const { geometry } of features) {
     const { west, south, east, north } = getBounds(listPositions(geometry));
-    index.add(west, south, east, north);
+    spatialIndex.add(west, south, east, north);
   }
-  index.finish();
-  return index;
-}
+  spatialIndex.finish();
 
-function findDetailFeatures(
-  features: MapFeature[],
-  spatialIndex: Flatbush,
-  address: TileAddress,
-): MapFeature[] {
-  const { west, south, east, north } = getTileBounds(address);
-  // A road just outside the tile is wide enough to be drawn inside it.
-  const margin = (east - west) / 64;
-  return spatialIndex
-    .search(west - margin, south - margin, east + margin, north + margin)
-    .map(index => features[index]!)
-    .filter(({ properties }) => properties.minZoom >= DETAIL_ZOOM);
-}
-
-function encodeTile(
-  indexes: GeoJSONVT[],
-  { zoom, x, y }: TileAddress,
-): Uint8Array {
-  const layers: Record<string, LegacyTile> = {};
-  for (const feature of indexes.flatMap(
-    index => index.getTile(zoom, x, y)?.features ?? [],
-  )) {
-    const { layer, minZoom, ...tags } = feature.tags as MapProperties;
-    if (zoom >= minZoom) {
-      (layers[layer] ??= { features: [] }).features.push({ ...feature, tags });
-    }
-  }
-  return fromGeojsonVt(layers, { version: 2, extent: TILE_EXTENT });
+  return address => {
+    const { west, south, east, north } = getTileBounds(address);
+    // A road just outside the tile is wide enough to be drawn inside it.
+    const margin = (east - west) / 64;
+    return spatialIndex
+      .search(west - margin, south - margin, east + margin, north + margin)
+      .map(index => features[index]!);
+  };
 }

@@ -14,7 +14,7 @@ export interface FeatureRule<Layer extends TileLayer = TileLayer> {
 /** The first matching rule of a layer applies. */
 const RULES: { [Layer in TileLayer]: FeatureRule<Layer>[] } = {
   areas: [
-    { kind: 'building', minZoom: 13, tags: { building: /^(?!no$)/ } },
+    { kind: 'building', minZoom: 14, tags: { building: /^(?!no$)/ } },
     {
       kind: 'water',
       minZoom: 0,
@@ -135,13 +135,12 @@ const RULES: { [Layer in TileLayer]: FeatureRule<Layer>[] } = {
         aeroway: /^aerodrome$/,
       },
     },
-    { kind: 'hospital', minZoom: 14, tags: { amenity: /^hospital$/ } },
     {
       kind: 'landmark',
       minZoom: 15,
       tags: {
         amenity:
-          /^(police|townhall|library|theatre|arts_centre|cinema|university|marketplace|place_of_worship)$/,
+          /^(hospital|police|townhall|library|theatre|arts_centre|cinema|university|marketplace|place_of_worship)$/,
         tourism: /^museum$/,
         leisure: /^stadium$/,
         shop: /^mall$/,

@@ -27,6 +27,8 @@ export async function importTiles(
     batch.push(tile);
     tileCount += 1;
   }
-  await insertTiles(transaction, regionId, batch);
+  if (batch.length > 0) {
+    await insertTiles(transaction, regionId, batch);
+  }
   return tileCount;
 }

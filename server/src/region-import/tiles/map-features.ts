@@ -20,13 +20,20 @@ const PIXEL_SIZE_AT_ZOOM_0_M = 60_000;
 const MIN_AREA_WIDTH_PX = 2;
 const MIN_LABELLED_AREA_WIDTH_PX = 28;
 
+/** For sidings, yard tracks and driveways. */
+const SERVICE_LINE_MIN_ZOOM = 14;
+
 export type MapProperties = {
   layer: TileLayer;
   minZoom: number;
-  kind: KindsByLayer[TileLayer];
-  name?: string;
-  isOneWay?: true;
-  isTunnel?: true;
+  /** What the tile stores for the styles. */
+  attributes: {
+    kind: KindsByLayer[TileLayer];
+    name?: string;
+    houseNumber?: string;
+    isOneWay?: true;
+    isTunnel?: true;
+  };
 };
 
 export type MapFeature = Feature<OsmGeometry, MapProperties>;
@@ -36,7 +43,7 @@ export function createMapFeatures(extract: OsmExtract): MapFeature[] {
   const seaFeatures = buildSeaPolygons(extract).map(polygon =>
     createFeature(
       { type: 'MultiPolygon', coordinates: [polygon] },
-      { layer: 'areas', kind: 'sea', minZoom: 0 },
+      { layer: 'areas', minZoom: 0, attributes: { kind: 'sea' } },
     ),
   );
   const osmFeatures = extract.features
@@ -57,7 +64,11 @@ function createArea({ tags, geometry }: OsmFeature): MapFeature | undefined {
     rule.minZoom,
     getZoomForWidth(geometry, MIN_AREA_WIDTH_PX),
   );
-  return createFeature(geometry, { layer: 'areas', kind: rule.kind, minZoom });
+  return createFeature(geometry, {
+    layer: 'areas',
+    minZoom,
+    attributes: { kind: rule.kind, houseNumber: tags['addr:housenumber'] },
+  });
 }
 
 function createLine({ tags, geometry }: OsmFeature): MapFeature | undefined {
@@ -69,11 +80,13 @@ function createLine({ tags, geometry }: OsmFeature): MapFeature | undefined {
   }
   return createFeature(geometry, {
     layer: 'lines',
-    kind: rule.kind,
-    minZoom: rule.minZoom,
-    name: tags.name,
-    isOneWay: tags.oneway === 'yes' || undefined,
-    isTunnel: isUnderground(tags) || undefined,
+    minZoom: tags.service ? SERVICE_LINE_MIN_ZOOM : rule.minZoom,
+    attributes: {
+      kind: rule.kind,
+      name: tags.name,
+      isOneWay: tags.oneway === 'yes' || undefined,
+      isTunnel: isUnderground(tags) || undefined,
+    },
   });
 }
 
@@ -91,7 +104,11 @@ function createLabel({ tags, geometry }: OsmFeature): MapFeature | undefined {
   );
   return createFeature(
     { type: 'Point', coordinates: getRepresentativePosition(geometry) },
-    { layer: 'labels', kind: rule.kind, minZoom, name: tags.name },
+    {
+      layer: 'labels',
+      minZoom,
+      attributes: { kind: rule.kind, name: tags.name },
+    },
   );
 }
 

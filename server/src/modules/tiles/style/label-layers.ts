@@ -12,8 +12,9 @@ interface LabelClass extends Omit<SymbolLayerSpecification, 'type' | 'paint'> {
 
 const LINE_LAYOUT: Layout = {
   'symbol-placement': 'line',
-  'symbol-spacing': 320,
-  'text-max-angle': 28,
+  'symbol-spacing': 220,
+  'text-max-angle': 32,
+  'text-padding': 2,
   'text-size': interpolateByZoom({ 13: 10, 16: 11.5, 19: 15 }),
 };
 
@@ -42,7 +43,19 @@ const LABEL_CLASSES: LabelClass[] = [
       'symbol-spacing': 160,
     },
   },
+  {
+    id: 'house-number',
+    ...selectFeatures('areas', ['building']),
+    minzoom: 17,
+    color: 'label',
+    layout: { 'text-field': ['get', 'houseNumber'], 'text-size': 10 },
+  },
   { ...selectLabels('venue'), minzoom: 16.5, color: 'venueLabel' },
+  {
+    ...selectLabels('landmark'),
+    color: 'venueLabel',
+    layout: { 'text-padding': interpolateByZoom({ 15: 14, 17: 4 }) },
+  },
   {
     id: 'river-label',
     ...selectFeatures('lines', ['river']),
@@ -73,8 +86,6 @@ const LABEL_CLASSES: LabelClass[] = [
   },
   { ...selectLabels('water'), color: 'waterLabel' },
   { ...selectLabels('park'), color: 'parkLabel' },
-  { ...selectLabels('landmark'), color: 'venueLabel' },
-  { ...selectLabels('hospital'), color: 'venueLabel' },
   {
     ...selectLabels('neighbourhood'),
     maxzoom: 16,

@@ -1,7 +1,7 @@
 const LIGHT_PALETTE = {
   land: '#F1F3F5',
   outsideRegion: '#E2E8F0',
-  urban: '#EDEFF3',
+  urban: '#EBEEF2',
   field: '#E9F1E6',
   wood: '#C9E3C8',
   park: '#CFE9CD',
@@ -34,7 +34,7 @@ export type Palette = typeof LIGHT_PALETTE;
 const DARK_PALETTE: Palette = {
   land: '#121B2C',
   outsideRegion: '#0B1220',
-  urban: '#141E30',
+  urban: '#162134',
   field: '#13212C',
   wood: '#132C29',
   park: '#15302C',

@@ -10,7 +10,6 @@ import type { Palette } from './palettes.ts';
 /** Land use, water and buildings, from the bottom up. */
 export function createTerrainLayers(palette: Palette): LayerSpecification[] {
   const landUses = [
-    'urban',
     'field',
     'campus',
     'hospital',
@@ -19,6 +18,8 @@ export function createTerrainLayers(palette: Palette): LayerSpecification[] {
     'pitch',
   ] as const;
   return [
+    // Buildings take over from built-up areas at zoom 14.
+    { ...createFillLayer('urban', palette.urban), maxzoom: 14 },
     ...landUses.map(kind => createFillLayer(kind, palette[kind])),
     createFillLayer('sea', palette.water),
     createFillLayer('sand', palette.sand),
@@ -35,7 +36,7 @@ export function createTerrainLayers(palette: Palette): LayerSpecification[] {
       ...selectFeatures('areas', ['building']),
       paint: {
         'fill-color': palette.building,
-        'fill-opacity': interpolateByZoom({ 13: 0.4, 14: 0.8, 15: 1 }),
+        'fill-opacity': interpolateByZoom({ 14: 0.7, 15: 1 }),
       },
     },
     {

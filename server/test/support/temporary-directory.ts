@@ -1,0 +1,11 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { onTestFinished } from 'vitest';
+
+/** A directory that lasts until the current test ends. */
+export async function createTemporaryDirectory() {
+  const directory = await mkdtemp(path.join(tmpdir(), 'waylight-test-'));
+  onTestFinished(() => rm(directory, { recursive: true, force: true }));
+  return directory;
+}
