@@ -17,6 +17,7 @@ const deviceLibraries = {
     '@react-native-community/netinfo',
     '@react-native-firebase/*',
     'react-native-background-geolocation',
+    'react-native-config',
     'react-native-haptic-feedback',
     'react-native-keychain',
     'react-native-maps',
