@@ -1,5 +1,5 @@
 import type { Clock } from '../../src/core/interfaces/clock.interface';
-import { createListenerSet } from './listener-set';
+import { createListenerSet } from '../../src/core/listener-set';
 
 export const START_TIME_MS = Date.parse('2027-01-08T23:30:00Z');
 

@@ -2,7 +2,7 @@ import type {
   LocationFix,
   LocationTracker,
 } from '../../src/core/interfaces/location-tracker.interface';
-import { createListenerSet } from './listener-set';
+import { createListenerSet } from '../../src/core/listener-set';
 
 export interface FakeLocationTracker extends LocationTracker {
   isTracking: boolean;

@@ -17,7 +17,11 @@ export {
   splitRoute,
   type PreparedRoute,
 } from './geometry/route.ts';
-export { getDistanceM, movePosition } from './geometry/sphere.ts';
+export {
+  getDistanceM,
+  interpolatePosition,
+  movePosition,
+} from './geometry/sphere.ts';
 export * from './limits.ts';
 export * from './location.ts';
 export * from './messages/index.ts';

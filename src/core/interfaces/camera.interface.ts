@@ -1,5 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 
+/** Held in memory, never written to the phone's storage. */
 export interface Selfie {
   /** Source for an `Image`. */
   uri: string;
@@ -21,6 +22,4 @@ export interface CameraPreviewProps {
 export interface Camera {
   /** Fills its parent with the front camera's image. */
   Preview: ComponentType<CameraPreviewProps>;
-  /** Erases the temporary file of `selfie`. */
-  deleteSelfie(selfie: Selfie): Promise<void>;
 }

@@ -1,12 +1,15 @@
 import type { Unsubscribe } from './subscription.interface';
 
+/** The ring that Settings plays. No check-in screen covers the app during it. */
+export const TEST_RING_SEQUENCE_NUMBER = 0;
+
 export interface NotificationContent {
   title: string;
   body: string;
 }
 
 export interface CheckInRing extends NotificationContent {
-  /** Returned with the answer. The test ring in Settings uses 0. */
+  /** Returned with the answer. */
   sequenceNumber: number;
   /** The operating system stops the sound after this duration. */
   timeoutMs: number;
@@ -17,6 +20,7 @@ export type NotificationAction =
   | { type: 'manualAlert' };
 
 export interface CheckInNotifier {
+  /** Replaces the current ring. */
   startRing(ring: CheckInRing): Promise<void>;
   stopRing(): Promise<void>;
   /** Shows or updates the ongoing notice, with its "Alert my people" action. */
@@ -31,5 +35,7 @@ export interface CheckInNotifier {
   ): Promise<void>;
   cancelNoSignalWarning(): Promise<void>;
   /** A background event stays alive until the promise of `listener` settles. */
-  onAction(listener: (action: NotificationAction) => Promise<void>): Unsubscribe;
+  onAction(
+    listener: (action: NotificationAction) => Promise<void>,
+  ): Unsubscribe;
 }

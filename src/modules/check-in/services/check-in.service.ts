@@ -1,9 +1,9 @@
+import { TEST_RING_SEQUENCE_NUMBER } from '../../../core/interfaces/check-in-notifier.interface';
 import type { JourneyContext } from '../../journey/services/journey-context';
 import type { JourneyRuntime } from '../../journey/services/journey-runtime.service';
 import { selectSafety } from '../../journey/store/journey.selector';
 import { missedCheckInDismissed } from '../../journey/store/journey.slice';
 import { testRingStarted, testRingStopped } from '../store/test-ring.slice';
-import { TEST_RING_SEQUENCE_NUMBER } from './ring.service';
 
 const TEST_RING_DURATION_MS = 10_000;
 

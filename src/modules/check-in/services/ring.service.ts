@@ -1,5 +1,8 @@
 import type { CheckInReason } from '../../../core/domain';
-import type { CheckInRing } from '../../../core/interfaces/check-in-notifier.interface';
+import {
+  type CheckInRing,
+  TEST_RING_SEQUENCE_NUMBER,
+} from '../../../core/interfaces/check-in-notifier.interface';
 import type { RootState } from '../../../store';
 import { createStableSelector } from '../../../store/stable-selector';
 import type { JourneyContext } from '../../journey/services/journey-context';
@@ -8,8 +11,6 @@ import {
   type StateEffect,
 } from '../../journey/services/state-effect.service';
 import { selectRingingCheckIn } from '../store/check-in.selector';
-
-export const TEST_RING_SEQUENCE_NUMBER = 0;
 
 const REASON_TEXTS: Record<CheckInReason, string> = {
   stop: "You haven't moved for a while.",
