@@ -10,12 +10,18 @@ const PHONE_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-async function renderOnPhone(element: ReactElement, { services }: TestApp) {
-  // A retry would wait for a timer, and garbage collection timers would outlive the test.
+export async function renderOnPhone(
+  element: ReactElement,
+  { services }: TestApp,
+) {
+  // Timers then advance only while a findBy query waits.
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   const { queries, mutations } = services.queryClient.getDefaultOptions();
   services.queryClient.setDefaultOptions({
-    queries: { ...queries, retry: false, gcTime: Infinity },
-    mutations: { ...mutations, gcTime: Infinity },
+    queries: { ...queries, retry: false },
+    mutations,
   });
   render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>

@@ -1,15 +1,18 @@
 import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 
+// The sheet's scroll view needs a native view tag, which the test renderer lacks.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet'),
+  BottomSheetScrollView: require('react-native').ScrollView,
+}));
+
 setUpTests();
 
-// TanStack Query notifies its observers from a timer, outside the test's act().
-notifyManager.setNotifyFunction(notify => act(notify));
-
-// The first render of a file also compiles React Native's lazily loaded modules.
-configure({ asyncUtilTimeout: 20_000 });
+// The default scheduler is a timer, which would fire after the test's act().
+notifyManager.setScheduler(queueMicrotask);

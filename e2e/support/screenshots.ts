@@ -1,26 +1,58 @@
 import { expect, type Page } from '@playwright/test';
+import { runWithLargeText } from './large-text';
+import {
+  findInaccessibleControls,
+  findOverflowingTexts,
+} from './layout-checks';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
-async function saveScreenshot(page: Page, fileName: string) {
+/** Waits until no element has moved for several frames, as a sheet does after a resize. */
+async function waitForStableLayout(page: Page) {
   await page.evaluate(async () => {
     await document.fonts.ready;
-    await new Promise(requestAnimationFrame);
-    await new Promise(requestAnimationFrame);
+    let previousLayout = '';
+    for (let stableFrameCount = 0; stableFrameCount < 5;) {
+      await new Promise(requestAnimationFrame);
+      const layout = [...document.querySelectorAll('[dir="auto"]')]
+        .map(element => Math.round(element.getBoundingClientRect().top))
+        .join();
+      stableFrameCount = layout === previousLayout ? stableFrameCount + 1 : 0;
+      previousLayout = layout;
+    }
   });
   await expect(
     page.locator('.maplibregl-map[aria-busy="true"]:visible'),
   ).toHaveCount(0);
-  await page.screenshot({ path: `screenshots/${fileName}.png` });
 }
 
-/** Writes `screenshots/NAME.light.png`, `.dark.png` and, at 320×568, `.small.png`. */
+async function saveScreenshot(page: Page, fileName: string) {
+  await waitForStableLayout(page);
+  await page.screenshot({ path: `screenshots/${fileName}.png` });
+  expect
+    .soft(await findOverflowingTexts(page), `overflowing texts in ${fileName}`)
+    .toEqual([]);
+  expect
+    .soft(
+      await findInaccessibleControls(page),
+      `inaccessible controls in ${fileName}`,
+    )
+    .toEqual([]);
+}
+
+/**
+ * Writes `screenshots/NAME.light.png`, `.dark.png`, `.large-text.png` and, at
+ * 320×568, `.small.png`. Checks the texts and controls of each.
+ */
 export async function captureState(page: Page, name: string) {
   const viewport = page.viewportSize()!;
   await saveScreenshot(page, `${name}.light`);
   await page.emulateMedia({ colorScheme: 'dark' });
   await saveScreenshot(page, `${name}.dark`);
   await page.emulateMedia({ colorScheme: 'light' });
+  await runWithLargeText(page, () =>
+    saveScreenshot(page, `${name}.large-text`),
+  );
   await page.setViewportSize(SMALL_VIEWPORT);
   await saveScreenshot(page, `${name}.small`);
   await page.setViewportSize(viewport);

@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -39,9 +39,9 @@ function AppContent(): ReactElement {
             theme={navigationThemes[colorScheme]}
             documentTitle={{ enabled: false }}
           >
-            <BottomSheetModalProvider>
+            <PortalProvider>
               <RootNavigator />
-            </BottomSheetModalProvider>
+            </PortalProvider>
           </NavigationContainer>
           <ToastHost />
         </ErrorBoundary>

@@ -26,7 +26,9 @@ export function Banner({
   const isAlert = tone === 'warning' || tone === 'danger';
   useAnnouncement(isAlert ? title : undefined);
   return (
-    <View style={[styles.banner, { backgroundColor }]}>
+    <View
+      style={[styles.banner, action && styles.withAction, { backgroundColor }]}
+    >
       <Icon name={icon} color={color} />
       <View style={styles.content}>
         <View
@@ -68,14 +70,14 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.control,
   },
+  withAction: { paddingBottom: spacing.xxs },
   content: { flex: 1 },
   text: { gap: spacing.xxs },
   action: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    marginTop: -spacing.xs,
-    marginBottom: -spacing.md,
+    paddingVertical: spacing.sm,
   },
   actionLabel: { flexShrink: 1 },
 });

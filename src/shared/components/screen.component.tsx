@@ -32,12 +32,17 @@ export function Screen({
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = hasTabBar ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = Math.round(contentHeight - viewportHeight) > spacing.lg;
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
       {header}
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         contentContainerStyle={[
           styles.content,
           Boolean(header) && styles.belowHeader,
@@ -50,7 +55,7 @@ export function Screen({
         <KeyboardStickyView
           offset={{ opened: paddingBottom }}
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-          style={styles.footer}
+          style={[styles.footer, isScrollable && styles.dividedFooter]}
         >
           {footer}
         </KeyboardStickyView>
@@ -71,8 +76,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.background,
     backgroundColor: colors.background,
   },
+  dividedFooter: { borderTopColor: colors.border },
 }));

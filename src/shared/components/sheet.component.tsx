@@ -1,47 +1,55 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { NavigationContext } from '@react-navigation/native';
 import {
+  useContext,
   useEffect,
-  useRef,
-  type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '../hooks/use-hardware-back.hook';
 import { createThemedStyles, radii, spacing } from '../theme';
+
+const EXIT_ANIMATION = FadeOut.duration(150);
 
 interface SheetProps {
   /** The accessible name. */
   label: string;
   isOpen: boolean;
-  /** The user dismissed the sheet by a drag, the backdrop or Android's Back. */
+  /** A drag, the backdrop or Android's Back dismissed the sheet, or its screen lost focus. */
   onClose(): void;
   children: ReactNode;
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const styles = useStyles();
   return (
     <BottomSheetBackdrop
       {...props}
       accessibilityLabel="Dismiss"
       appearsOnIndex={0}
       disappearsOnIndex={-1}
+      opacity={0.6}
+      style={[props.style, styles.backdrop]}
     />
   );
 }
 
-function ModalContainer({ children }: PropsWithChildren): ReactElement {
-  return (
-    <View aria-modal style={useStyles().container}>
-      {children}
-    </View>
-  );
+// The library's background and handle announce themselves as sliders.
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={useStyles().handle} />;
 }
 
 /** A modal bottom sheet that fits its content, and scrolls when that exceeds the screen. */
@@ -50,73 +58,79 @@ export function Sheet({
   isOpen,
   onClose,
   children,
-}: SheetProps): ReactElement {
+}: SheetProps): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
+  const navigation = useContext(NavigationContext);
   useHardwareBack(isOpen, onClose);
 
   useEffect(() => {
-    if (isOpen) {
-      Keyboard.dismiss();
-      modalRef.current?.present();
-    } else if (isPresentedRef.current) {
-      modalRef.current?.dismiss();
+    if (!isOpen) {
+      return undefined;
     }
-    isPresentedRef.current = isOpen;
-  }, [isOpen]);
+    Keyboard.dismiss();
+    return navigation?.addListener('blur', onClose);
+  }, [isOpen, navigation, onClose]);
 
-  function handleDismiss(): void {
-    if (isPresentedRef.current) {
-      isPresentedRef.current = false;
-      onClose();
-    }
+  if (!isOpen) {
+    return null;
   }
-
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      // An accessible sheet would hide its children from VoiceOver.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      topInset={insets.top}
-      containerComponent={ModalContainer}
-      backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      onDismiss={handleDismiss}
-    >
-      <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-label={label}
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.content,
-            { paddingBottom: insets.bottom + spacing.lg },
-          ]}
+    <Portal>
+      <Animated.View
+        aria-modal
+        exiting={EXIT_ANIMATION}
+        style={StyleSheet.absoluteFill}
+      >
+        <BottomSheet
+          // An accessible sheet would hide its children from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          topInset={insets.top + spacing.sm}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          onClose={onClose}
         >
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+          <BottomSheetScrollView>
+            <View
+              role="dialog"
+              aria-label={label}
+              onAccessibilityEscape={onClose}
+              style={[
+                styles.content,
+                { paddingBottom: insets.bottom + spacing.lg },
+              ]}
+            >
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  backdrop: { backgroundColor: colors.scrim },
   background: {
-    borderRadius: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  handle: { width: 40, backgroundColor: colors.controlBorder },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: spacing.xs,
+    marginVertical: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.controlBorder,
+  },
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.screen,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.xs,
   },
 }));

@@ -54,7 +54,10 @@ export function TextField({
         ]}
       >
         {icon && (
-          <Icon name={icon} color={isFocused ? 'primaryText' : 'textMuted'} />
+          <Icon
+            name={icon}
+            color={isFocused && !error ? 'primaryText' : 'textMuted'}
+          />
         )}
         <TextInput
           aria-label={label}

@@ -8,7 +8,7 @@ import Toast, {
 import { useAnnouncement } from '../hooks/use-announcement.hook';
 import { createThemedStyles, radii, shadows, spacing } from '../theme';
 import { AppText } from './app-text.component';
-import { IconCircle } from './icon-circle.component';
+import { Icon } from './icon.component';
 
 function ToastCard({
   type,
@@ -28,12 +28,11 @@ function ToastCard({
       aria-hidden={!isVisible}
       style={styles.card}
     >
-      <IconCircle
-        icon={isError ? 'alert' : 'checkmark'}
-        tone={isError ? 'warning' : 'success'}
-        size={32}
+      <Icon
+        name={isError ? 'warning' : 'checkmark-circle'}
+        color="background"
       />
-      <AppText variant="label" style={styles.message}>
+      <AppText variant="label" color="background" style={styles.message}>
         {text1}
       </AppText>
     </View>
@@ -54,15 +53,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'stretch',
-    gap: spacing.md,
-    marginHorizontal: spacing.md,
-    padding: spacing.md,
-    borderWidth: 1,
-    borderRadius: radii.card,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    gap: spacing.sm,
+    maxWidth: '92%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.textPrimary,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 }));

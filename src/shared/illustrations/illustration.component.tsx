@@ -32,8 +32,7 @@ const SCENES = {
   error: RoadworksScene,
 };
 
-const HEIGHTS = { small: 112, regular: 190, large: 240 };
-const ASPECT_RATIO = 1.4;
+const HEIGHTS = { small: 112, regular: 190 };
 const SHORT_SCREEN_HEIGHT = 700;
 const SHORT_SCREEN_SCALE = 0.62;
 
@@ -41,7 +40,8 @@ export type IllustrationName = keyof typeof SCENES;
 
 interface IllustrationProps {
   name: IllustrationName;
-  size?: keyof typeof HEIGHTS;
+  /** `flexible` takes the height that its siblings leave free. */
+  size?: keyof typeof HEIGHTS | 'flexible';
 }
 
 export function Illustration({
@@ -49,14 +49,23 @@ export function Illustration({
   size = 'regular',
 }: IllustrationProps): ReactElement {
   const isShortScreen = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
-  const height = HEIGHTS[size] * (isShortScreen ? SHORT_SCREEN_SCALE : 1);
+  const scale = isShortScreen ? SHORT_SCREEN_SCALE : 1;
   const Scene = SCENES[name];
   return (
-    <View aria-hidden style={styles.frame}>
+    <View
+      aria-hidden
+      style={[
+        styles.frame,
+        size === 'flexible'
+          ? styles.flexible
+          : { height: HEIGHTS[size] * scale },
+      ]}
+    >
       <Svg
-        width={height * ASPECT_RATIO}
-        height={height}
+        width="100%"
+        height="100%"
         viewBox="-140 -100 280 200"
+        style={StyleSheet.absoluteFill}
       >
         <Scene />
       </Svg>
@@ -64,4 +73,7 @@ export function Illustration({
   );
 }
 
-const styles = StyleSheet.create({ frame: { alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  frame: { alignSelf: 'stretch' },
+  flexible: { flexGrow: 1, minHeight: 88 },
+});

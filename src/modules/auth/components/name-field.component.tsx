@@ -18,7 +18,7 @@ export function NameField({ form }: { form: NameForm }): ReactElement {
       icon="person-outline"
       hint={
         result.isValid
-          ? `Your people will see “${isolateName(result.name)} is heading to…”`
+          ? `Your messages will start “${isolateName(result.name)} set off for…”`
           : 'A first name or nickname is enough.'
       }
       autoCapitalize="words"

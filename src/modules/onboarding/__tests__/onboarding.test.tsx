@@ -15,7 +15,7 @@ import type { UserUpdate } from '../../../core/api/api.types';
 import type { PermissionStatuses } from '../../../core/interfaces/permissions.interface';
 
 const LOCATION_TITLE = 'Show your people where you are';
-const BACKGROUND_TITLE = 'Keep sharing from your pocket';
+const BACKGROUND_TITLE = 'Keep sharing while your phone is locked';
 const NOTIFICATIONS_TITLE = 'Hear us when we check in';
 
 async function openOnboarding(statuses: Partial<PermissionStatuses> = {}) {

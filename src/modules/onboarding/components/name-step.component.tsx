@@ -10,9 +10,8 @@ export function NameStep({ header, onDone }: StepProps): ReactElement {
     <StepLayout
       header={header}
       illustration="greeting"
-      title="What do your people call you?"
-      message="Every message we send them starts with this name."
-      hasTallContent
+      title="What's your name?"
+      message="Use the one your people know you by."
       footer={
         <Button
           label="Continue"

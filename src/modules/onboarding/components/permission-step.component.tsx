@@ -29,14 +29,8 @@ export function PermissionStep({
       illustration={content.illustration}
       title={content.title}
       message={content.reason}
-      hasTallContent={refusal !== null}
       footer={
         <>
-          <Button
-            label={refusal ? retryLabel : 'Continue'}
-            isLoading={isBusy}
-            onPress={submitStep}
-          />
           {canSkip && (
             <Button
               label="Not now"
@@ -45,6 +39,11 @@ export function PermissionStep({
               onPress={onDone}
             />
           )}
+          <Button
+            label={refusal ? retryLabel : 'Continue'}
+            isLoading={isBusy}
+            onPress={submitStep}
+          />
         </>
       }
     >

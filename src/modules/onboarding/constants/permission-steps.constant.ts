@@ -29,7 +29,7 @@ export const PERMISSION_STEPS = {
   backgroundLocation: {
     permissionNames: ['backgroundLocation'],
     illustration: 'lockedPhone',
-    title: 'Keep sharing from your pocket',
+    title: 'Keep sharing while your phone is locked',
     reason:
       'During a journey, Waylight uses your location even when the app is closed or your phone is locked. It stops when you arrive.',
     promptAnswer:

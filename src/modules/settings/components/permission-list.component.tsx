@@ -2,24 +2,12 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import type {
   PermissionName,
-  PermissionStatus,
   PermissionStatuses,
 } from '../../../core/interfaces/permissions.interface';
-import {
-  Badge,
-  Icon,
-  ListCard,
-  ListRow,
-  ListSkeleton,
-} from '../../../shared/components';
+import { ListCard, ListSkeleton } from '../../../shared/components';
 import { PERMISSION_DESCRIPTIONS } from '../../../shared/constants/permissions.constant';
 import { usePermissions } from '../../../shared/hooks/use-permissions.hook';
-
-const STATUS_LABELS: Record<PermissionStatus, string> = {
-  granted: 'On',
-  denied: 'Turn on',
-  blocked: 'Open Settings',
-};
+import { PermissionRow } from './permission-row.component';
 
 /** Omits a permission that the platform lacks, or that depends on a missing one. */
 function isListed(name: PermissionName, statuses: PermissionStatuses): boolean {
@@ -44,30 +32,14 @@ export function PermissionList(): ReactElement {
     <ListCard>
       {names
         .filter(name => isListed(name, statuses))
-        .map(name => {
-          const { label, icon, consequence } = PERMISSION_DESCRIPTIONS[name];
-          const isGranted = statuses[name] === 'granted';
-          return (
-            <ListRow
-              key={name}
-              title={label}
-              subtitle={isGranted ? undefined : `Off. ${consequence}`}
-              leading={
-                <Icon
-                  name={icon}
-                  color={isGranted ? 'textMuted' : 'warningText'}
-                />
-              }
-              badge={
-                <Badge
-                  label={STATUS_LABELS[statuses[name]]}
-                  tone={isGranted ? 'success' : 'warning'}
-                />
-              }
-              onPress={isGranted ? undefined : () => resolvePermission(name)}
-            />
-          );
-        })}
+        .map(name => (
+          <PermissionRow
+            key={name}
+            name={name}
+            status={statuses[name]}
+            onResolve={() => resolvePermission(name)}
+          />
+        ))}
     </ListCard>
   );
 }

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
 import { IconCircle, ListRow } from '../../../shared/components';
-import { useTheme } from '../../../shared/theme';
+import { createThemedStyles, radii } from '../../../shared/theme';
 import { useCurrentUser } from '../../auth/hooks/use-current-user.hook';
 import { useUserUpdate } from '../../auth/hooks/use-user-update.hook';
 
-/** The whole row is the control; the `Switch` only displays its value. */
 export function SelfieDefaultRow(): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const { selfieDefault } = useCurrentUser();
   const userUpdate = useUserUpdate();
   const isOn = userUpdate.isPending
@@ -21,12 +20,8 @@ export function SelfieDefaultRow(): ReactElement {
       subtitle="Open the camera when I arrive"
       leading={<IconCircle icon="camera" />}
       trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={isOn}
-            thumbColor={colors.onFill}
-            trackColor={{ false: colors.controlBorder, true: colors.primary }}
-          />
+        <View style={[styles.track, isOn && styles.activeTrack]}>
+          <View style={styles.thumb} />
         </View>
       }
       disabled={userUpdate.isPending}
@@ -35,4 +30,18 @@ export function SelfieDefaultRow(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    width: 46,
+    padding: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.textMuted,
+  },
+  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onFill,
+  },
+}));

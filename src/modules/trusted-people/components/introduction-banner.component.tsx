@@ -33,7 +33,7 @@ export function IntroductionBanner(
       tone="primary"
       icon="chatbubbles"
       title="Ask them first"
-      message="Make sure they agree to get your journeys and alerts. Our messages come from a number they won't know."
+      message="Make sure they agree. Our messages come from a number they won't know."
       action={{ label: 'Send an introduction', onPress: sharing.mutate }}
     />
   );

@@ -11,6 +11,7 @@ import {
 } from '../../../shared/components';
 import { CHANNEL_DESCRIPTIONS } from '../../../shared/constants/channels.constant';
 import { spacing } from '../../../shared/theme';
+import { preventLineBreaks } from '../../../shared/utils/phone-number.util';
 
 interface TrustedPersonRowProps {
   trustedPerson: TrustedPerson;
@@ -40,7 +41,7 @@ export function TrustedPersonRow({
             color="textMuted"
             style={styles.subtitleText}
           >
-            {channel.label} · {maskPhoneNumber(phoneE164)}
+            {channel.label} · {preventLineBreaks(maskPhoneNumber(phoneE164))}
           </AppText>
         </View>
       }

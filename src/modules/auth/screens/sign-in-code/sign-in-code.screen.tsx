@@ -15,11 +15,10 @@ import {
   Screen,
   ScreenHeading,
 } from '../../../../shared/components';
+import { preventLineBreaks } from '../../../../shared/utils/phone-number.util';
 import { CodeInput } from '../../components/code-input.component';
 import { styles } from './sign-in-code.style';
 import { useSignInCodeViewModel } from './sign-in-code.view-model';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 export function SignInCodeScreen({
   navigation,
@@ -27,9 +26,8 @@ export function SignInCodeScreen({
 }: NativeStackScreenProps<RootStackParamList, 'SignInCode'>): ReactElement {
   const viewModel = useSignInCodeViewModel(route.params.phoneE164);
   const { code, error, needsNewCode, resendDelayS } = viewModel;
-  const phoneNumber = formatPhoneNumber(route.params.phoneE164).replaceAll(
-    ' ',
-    NO_BREAK_SPACE,
+  const phoneNumber = preventLineBreaks(
+    formatPhoneNumber(route.params.phoneE164),
   );
   const isResendDelayed = resendDelayS > 0 && !needsNewCode;
   return (

@@ -5,13 +5,17 @@ import {
   AppText,
   Banner,
   Button,
+  Card,
   FormField,
   Icon,
   Logo,
   Screen,
   ScreenHeading,
+  StreetScene,
 } from '../../../../shared/components';
+import { useIsNarrow } from '../../../../shared/hooks/use-is-narrow.hook';
 import { phoneNumberRules } from '../../../../shared/utils/form-rules.util';
+import { PHONE_NUMBER_PLACEHOLDER } from '../../../../shared/utils/phone-number.util';
 import { styles } from './sign-in.style';
 import { useSignInViewModel } from './sign-in.view-model';
 
@@ -27,6 +31,7 @@ const BENEFITS = [
 export function SignInScreen(): ReactElement {
   const { control, isSessionExpired, isSending, sendCode } =
     useSignInViewModel();
+  const isNarrow = useIsNarrow();
   return (
     <Screen
       contentStyle={styles.content}
@@ -39,9 +44,17 @@ export function SignInScreen(): ReactElement {
         />
       }
     >
-      <View style={styles.logo}>
-        <Logo size={64} />
+      <View style={styles.brand}>
+        <Logo size={40} />
+        <AppText aria-hidden variant="title">
+          Waylight
+        </AppText>
       </View>
+      {!isNarrow && !isSessionExpired && (
+        <Card>
+          <StreetScene height={140} />
+        </Card>
+      )}
       <ScreenHeading
         title={"Someone's with you all\u00A0the way there."}
         message="Share a journey with people you trust. They don't need the app."
@@ -60,8 +73,8 @@ export function SignInScreen(): ReactElement {
         rules={phoneNumberRules}
         label="Your phone number"
         icon="call-outline"
-        placeholder="+ country code and number"
-        hint={`We'll text you a ${SIGN_IN_CODE_LENGTH}-digit code.`}
+        placeholder={PHONE_NUMBER_PLACEHOLDER}
+        hint={`Start with your country code. We'll text you ${SIGN_IN_CODE_LENGTH} digits.`}
         inputMode="tel"
         autoComplete="tel"
         onSubmitEditing={sendCode}

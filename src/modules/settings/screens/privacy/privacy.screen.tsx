@@ -19,11 +19,11 @@ const PRIVACY_STATEMENTS = [
   {
     icon: 'people',
     title: 'Only people you pick',
-    text: 'Each gets their own link. It stops working when the journey ends.',
+    text: 'Each gets their own link, by WhatsApp or SMS. It stops working when the journey ends.',
   },
   {
     icon: 'timer',
-    title: 'Deleted on its own',
+    title: 'Deleted automatically',
     text: 'Locations go after 30 days, selfies after 24 hours. You can delete a journey sooner.',
   },
   {
@@ -33,8 +33,8 @@ const PRIVACY_STATEMENTS = [
   },
   {
     icon: 'bug',
-    title: 'Private crash reports',
-    text: 'They hold no location and no phone number.',
+    title: 'No location in crash reports',
+    text: 'They hold no phone numbers either.',
   },
 ] as const;
 

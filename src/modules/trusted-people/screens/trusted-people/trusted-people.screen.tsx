@@ -42,7 +42,7 @@ function TrustedPeopleContent({
       <EmptyState
         illustration="people"
         title="Add someone you trust"
-        message="A friend, a partner, a parent. They follow along by WhatsApp or SMS, with nothing to install."
+        message="A friend, a partner, a parent. All they need is WhatsApp or SMS."
       />
     );
   }

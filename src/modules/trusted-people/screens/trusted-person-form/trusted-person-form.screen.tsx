@@ -18,6 +18,8 @@ import {
   nameRules,
   phoneNumberRules,
 } from '../../../../shared/utils/form-rules.util';
+import { PHONE_NUMBER_PLACEHOLDER } from '../../../../shared/utils/phone-number.util';
+import { AvatarPreview } from '../../components/avatar-preview.component';
 import { DeletePersonButton } from '../../components/delete-person-button.component';
 import { IntroductionBanner } from '../../components/introduction-banner.component';
 import { styles } from './trusted-person-form.style';
@@ -54,8 +56,8 @@ export function TrustedPersonFormScreen({
           onPress={viewModel.savePerson}
         />
       }
-      contentStyle={styles.content}
     >
+      <AvatarPreview name={viewModel.name} trustedPerson={trustedPerson} />
       {trustedPerson?.optedOut && (
         <Banner
           tone="warning"
@@ -70,7 +72,7 @@ export function TrustedPersonFormScreen({
         rules={nameRules}
         label="Name"
         icon="person-outline"
-        placeholder="What you call them"
+        placeholder="Mum, Jo …"
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
@@ -84,10 +86,10 @@ export function TrustedPersonFormScreen({
         rules={phoneNumberRules}
         label="Phone number"
         icon="call-outline"
-        placeholder="+ country code and number"
+        placeholder={PHONE_NUMBER_PLACEHOLDER}
         hint={
           viewModel.phoneNumberDescription ??
-          'Type or paste it. We never read your address book.'
+          'Type or paste it, with the country code.'
         }
         inputMode="tel"
         autoComplete="off"

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type {
+  PermissionName,
+  PermissionStatus,
+} from '../../../core/interfaces/permissions.interface';
+import { AppText, Badge, Icon, ListRow } from '../../../shared/components';
+import { PERMISSION_DESCRIPTIONS } from '../../../shared/constants/permissions.constant';
+import { sizes } from '../../../shared/theme';
+
+interface PermissionRowProps {
+  name: PermissionName;
+  status: PermissionStatus;
+  onResolve(): void;
+}
+
+export function PermissionRow({
+  name,
+  status,
+  onResolve,
+}: PermissionRowProps): ReactElement {
+  const { label, icon, consequence } = PERMISSION_DESCRIPTIONS[name];
+  const leading = (
+    <View style={styles.icon}>
+      <Icon
+        name={icon}
+        color={status === 'granted' ? 'textMuted' : 'warningText'}
+      />
+    </View>
+  );
+  if (status === 'granted') {
+    return (
+      <ListRow
+        title={label}
+        leading={leading}
+        badge={<Badge label="On" tone="success" />}
+      />
+    );
+  }
+  return (
+    <ListRow
+      title={label}
+      subtitle={
+        <>
+          <AppText variant="caption" color="textMuted">
+            {consequence}
+          </AppText>
+          <AppText variant="label" color="primaryText">
+            {status === 'blocked' ? 'Open Settings' : 'Turn on'}
+          </AppText>
+        </>
+      }
+      leading={leading}
+      badge={<Badge label="Off" tone="warning" />}
+      onPress={onResolve}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { width: sizes.iconCircle, alignItems: 'center' },
+});
