@@ -24,13 +24,18 @@ const occurredAtSchema = Type.Optional(
   Type.String({ ...requestTimeSchema, description: 'Defaults to now' }),
 );
 const batteryLevelSchema = Type.Optional(
-  allowNull(Type.Number({ minimum: 0, maximum: 1 })),
+  allowNull(
+    Type.Number({ description: 'From 0 to 1; any other value is unknown' }),
+  ),
 );
 
 const reportedPointSchema = Type.Object(
   {
     ...latLngSchema.properties,
-    accuracyM: Type.Number({ minimum: 0, maximum: EARTH_CIRCUMFERENCE_M }),
+    accuracyM: Type.Number({
+      maximum: EARTH_CIRCUMFERENCE_M,
+      description: 'Negative for an invalid fix, which is skipped',
+    }),
     speedMps: Type.Optional(
       allowNull(Type.Number({ description: 'Negative when unknown' })),
     ),

@@ -39,10 +39,6 @@ export function filterOpenJourney(userId: string): JourneyFilter {
     builder('journeys.userId', '=', userId).and('journeys.endedAt', 'is', null);
 }
 
-/** Matches the journeys that can still send a message. */
-export const filterSendingJourneys: JourneyFilter = builder =>
-  builder('endedAt', 'is', null).or('selfieDeadlineAt', 'is not', null);
-
 export async function hasMatchingJourney(
   database: Database,
   filter: JourneyFilter,

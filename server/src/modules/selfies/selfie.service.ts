@@ -11,6 +11,10 @@ import {
 import { getJourneyStatus } from '../journeys/history/history.service.ts';
 import type { JourneyContext } from '../journeys/journey-context.ts';
 import type { JourneyKey } from '../journeys/journey-key.ts';
+import {
+  filterByKey,
+  hasMatchingJourney,
+} from '../journeys/journey.repository.ts';
 import type { JourneyStatus } from '../journeys/journey.schema.ts';
 import { getSelfieUrl, isLinkToken } from '../journeys/public-links.ts';
 import { reencodeSelfie } from './selfie-image.ts';
@@ -26,6 +30,9 @@ export async function attachSelfie(
   key: JourneyKey,
   upload: Buffer,
 ): Promise<JourneyStatus> {
+  if (!(await hasMatchingJourney(context.database, filterByKey(key)))) {
+    throw new ApiError('notFound');
+  }
   const image = await reencodeSelfie(upload);
   await changeJourney(context, key, async (journey, { transaction, now }) => {
     const isRetry =

@@ -33,6 +33,24 @@ describe('POST /journeys/:id/points', () => {
     expect(storedTimes).toEqual([points[1].recordedAt, points[2].recordedAt]);
   });
 
+  it('skips a point with a negative accuracy', async () => {
+    const { journey } = await buildAppWithJourney();
+
+    await journey.uploadPoint({ accuracyM: -1 });
+
+    expect(await journey.listStoredPoints()).toEqual([]);
+  });
+
+  it('keeps the last battery level when the new one is unknown', async () => {
+    const testApp = await buildAppWithJourney();
+    const { sendCommand, shareToken } = testApp.journey;
+    await sendCommand('points', { points: [], batteryLevel: 0.5 });
+
+    await sendCommand('points', { points: [], batteryLevel: -1 });
+
+    expect((await getShareState(testApp, shareToken)).batteryLevel).toBe(0.5);
+  });
+
   it('stores a negative speed as unknown', async () => {
     const { journey } = await buildAppWithJourney();
 

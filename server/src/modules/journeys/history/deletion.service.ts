@@ -9,7 +9,6 @@ import { enqueueJourneyMessages } from '../changes/journey-message.service.ts';
 import type { JourneyKey } from '../journey-key.ts';
 import {
   deleteJourney,
-  filterSendingJourneys,
   lockJourney,
   lockJourneys,
   type StoredJourney,
@@ -36,8 +35,9 @@ export async function prepareAccountDeletion(
   transaction: Database,
   userId: string,
 ): Promise<void> {
+  // Ended journeys too: the cascade would deadlock with a delivery report for one of them.
   const journeys = await lockJourneys(transaction, builder =>
-    builder('userId', '=', userId).and(filterSendingJourneys(builder)),
+    builder('userId', '=', userId),
   );
   await prepareDeletion(context, transaction, journeys);
 }

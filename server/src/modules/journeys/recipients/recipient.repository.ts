@@ -2,7 +2,7 @@ import type { Database } from '../../../database/connection.ts';
 import type { Channel } from '../../../domain/index.ts';
 import { generateToken } from '../../../tokens.ts';
 import type { TrustedPerson } from '../../trusted-people/trusted-person.schema.ts';
-import { filterSendingJourneys, lockJourneys } from '../journey.repository.ts';
+import { lockJourneys } from '../journey.repository.ts';
 
 /** A subquery for the `JourneyRecipient[]` of the enclosing query's `journeys` row. */
 export const RECIPIENTS_SQL = `(
@@ -63,8 +63,7 @@ export function listUnrevokedRecipients(
     .execute();
 }
 
-/** Locks the journeys that can still send a message to the person. */
-export async function lockSendingJourneys(
+export async function lockRecipientJourneys(
   transaction: Database,
   trustedPersonId: string,
 ): Promise<void> {
@@ -73,9 +72,7 @@ export async function lockSendingJourneys(
     .select('journeyId')
     .where('trustedPersonId', '=', trustedPersonId);
   await lockJourneys(transaction, builder =>
-    builder('journeys.id', 'in', journeyIds).and(
-      filterSendingJourneys(builder),
-    ),
+    builder('journeys.id', 'in', journeyIds),
   );
 }
 

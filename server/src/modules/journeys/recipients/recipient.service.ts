@@ -1,7 +1,7 @@
 import type { Database } from '../../../database/connection.ts';
 import { cancelQueuedMessages } from '../../messaging/outbox/outbox.repository.ts';
 import {
-  lockSendingJourneys,
+  lockRecipientJourneys,
   markRecipientsRevoked,
 } from './recipient.repository.ts';
 
@@ -13,7 +13,7 @@ export async function revokeRecipients(
 ): Promise<void> {
   // A concurrent alert either commits first, and its message is cancelled below,
   // or waits for the lock and no longer lists this person.
-  await lockSendingJourneys(transaction, trustedPersonId);
+  await lockRecipientJourneys(transaction, trustedPersonId);
   const recipientIds = await markRecipientsRevoked(
     transaction,
     trustedPersonId,

@@ -39,13 +39,22 @@ interface AppliedUpload<Journey> {
   points: LocationPoint[];
 }
 
+function getBatteryLevel({
+  batteryLevel = null,
+}: UploadRequest): number | null {
+  return batteryLevel !== null && batteryLevel >= 0 && batteryLevel <= 1
+    ? batteryLevel
+    : null;
+}
+
 function applyUpload<Journey extends TrackedJourney | StoredJourney>(
   journey: Journey,
   { upload, plan, now }: ReceivedUpload,
 ): AppliedUpload<Journey> {
+  const validPoints = upload.points.filter(({ accuracyM }) => accuracyM >= 0);
   // Times become UTC: ISO 8601 allows offsets that PostgreSQL rejects.
   const points = selectUsablePoints(
-    upload.points,
+    validPoints,
     plan.startedAtMs,
     now.getTime(),
   ).map(point => ({
@@ -58,7 +67,7 @@ function applyUpload<Journey extends TrackedJourney | StoredJourney>(
       ...journey,
       detection,
       progress: getProgress(detection, plan, now.getTime()),
-      batteryLevel: upload.batteryLevel ?? journey.batteryLevel,
+      batteryLevel: getBatteryLevel(upload) ?? journey.batteryLevel,
     },
     points,
   };
