@@ -9,7 +9,7 @@ import {
   lockWorldTowns,
 } from './place-import.repository.ts';
 import type { NewPlace } from './place.types.ts';
-import { formatSecondLine } from './second-line.ts';
+import { formatSecondLine } from './place-text.ts';
 
 /** Low, so that a place in the region outranks its namesakes abroad. */
 const TOWN_IMPORTANCE = 0.05;

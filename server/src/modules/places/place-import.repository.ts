@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import { IS_WORLD_TOWN } from './place-sql.ts';
+import { limitPlaceText } from './place-text.ts';
 import type { NewPlace } from './place.types.ts';
 import { toSearchText } from './search/search-text.ts';
 
@@ -26,6 +27,7 @@ function toRow({
   const context = toSearchText([place.formatted, ...keywords].join(' '));
   return {
     ...place,
+    ...limitPlaceText(place),
     bounds:
       bounds &&
       `(${bounds.west},${bounds.south}),(${bounds.east},${bounds.north})`,

@@ -1,4 +1,5 @@
 import { type Static, Type } from 'typebox';
+import { MAX_SEARCH_QUERY_LENGTH } from '../../domain/index.ts';
 import {
   allowNull,
   latLngSchema,
@@ -9,7 +10,7 @@ import { PLACE_CATEGORIES } from './place-category.ts';
 export const placeSearchSchema = Type.Object(
   {
     query: Type.String({
-      maxLength: 1000,
+      maxLength: MAX_SEARCH_QUERY_LENGTH,
       description:
         'A name, an address, coordinates or a map link. Empty lists the places near referenceLocation',
     }),

@@ -12,7 +12,7 @@ import {
   type ShapedPlace,
 } from './place-location.repository.ts';
 import type { PlaceResult } from './place.schema.ts';
-import { formatSecondLine } from './second-line.ts';
+import { formatSecondLine, limitPlaceText } from './place-text.ts';
 
 const AT_PLACE_RADIUS_M = 50;
 const NEAR_PLACE_RADIUS_M = 250;
@@ -87,14 +87,10 @@ export async function describeLocation(
   database: Database,
   location: LatLng,
 ): Promise<PlaceResult> {
-  const { label, formatted, category } = await findDescription(
-    database,
-    location,
-  );
+  const description = await findDescription(database, location);
   return {
-    label,
-    formatted,
-    category,
+    ...limitPlaceText(description),
+    category: description.category,
     lat: location.lat,
     lng: location.lng,
     distanceM: null,

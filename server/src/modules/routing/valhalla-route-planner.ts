@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import polyline from '@mapbox/polyline';
 import { Actor, type Query } from '@valhallajs/valhallajs';
+import PQueue from 'p-queue';
 import type { ServerContext } from '../../context.ts';
 import { estimateWithoutRoute, type PlannedRoute } from '../../domain/index.ts';
 import { getRegionDirectory } from '../regions/region-directory.ts';
@@ -19,6 +20,9 @@ interface ValhallaTrip {
   /** `length` is in kilometres and `time` in seconds. */
   summary: { length: number; time: number };
 }
+
+// Valhalla shares libuv's four threads with the DNS lookups that an outgoing alert waits for.
+const routeQueue = new PQueue({ concurrency: 2 });
 
 // Entries are never removed. The binding identifies an Actor by its memory address, so one that is
 // allocated where a collected Actor was would keep routing on the replaced graph.
@@ -54,8 +58,10 @@ async function findRoute(
   request: RouteRequest,
 ): Promise<PlannedRoute | undefined> {
   try {
-    const trip: ValhallaTrip = (await actor.route(buildValhallaQuery(request)))
-      .trip;
+    const reply = await routeQueue.add(() =>
+      actor.route(buildValhallaQuery(request)),
+    );
+    const trip: ValhallaTrip = reply.trip;
     return {
       routeGeometry: polyline
         .decode(trip.legs[0].shape, SHAPE_PRECISION)

@@ -1,9 +1,6 @@
 import { normalizeText } from '../../domain/index.ts';
 import type { OsmTags } from '../osm/osm.types.ts';
 
-/** Keeps a label within the API's limit, also when a house number is added to a street name. */
-const MAX_TEXT_LENGTH = 95;
-
 const ALTERNATIVE_NAME_KEY =
   /^(((alt|short|official|old|loc|int)_)?name(:[a-z]{2,3}(-\w+)?)?|brand|iata)$/;
 
@@ -11,7 +8,7 @@ const UMLAUT_SPELLINGS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' 
 
 /** The tag's value as one line that PostgreSQL can store. Empty when the tag is absent. */
 export function readTagText(tags: OsmTags, key: string): string {
-  return normalizeText((tags[key] ?? '').slice(0, MAX_TEXT_LENGTH));
+  return normalizeText(tags[key] ?? '');
 }
 
 /** German is also typed with "ue" for "ü", and with "Straße" both joined and separate. */
@@ -21,7 +18,7 @@ function listSpellings(name: string): string[] {
     lowercase,
     lowercase.replace(/[äöü]/g, umlaut => UMLAUT_SPELLINGS[umlaut]!),
     lowercase.replace(
-      /([ -]?)(straße|strasse|platz|weg|allee)$/,
+      /([ -]?)(straße|strasse|gasse|platz|weg|allee|bahnhof|kirche)$/,
       (_, separator, suffix) => (separator ? suffix : ` ${suffix}`),
     ),
   ];

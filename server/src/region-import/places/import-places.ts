@@ -6,7 +6,7 @@ import {
 } from '../../domain/index.ts';
 import { insertPlaces } from '../../modules/places/place-import.repository.ts';
 import type { NewPlace, PlaceShape } from '../../modules/places/place.types.ts';
-import { formatSecondLine } from '../../modules/places/second-line.ts';
+import { formatSecondLine } from '../../modules/places/place-text.ts';
 import {
   getBounds,
   getRepresentativePosition,

@@ -9,11 +9,11 @@ type RadiusByPlaceTag = Partial<Record<string, number>>;
 
 // Most localities are mapped as a point, so each kind is given a typical radius.
 const DISTRICT_RADII_M: RadiusByPlaceTag = {
-  village: 2000,
-  suburb: 2000,
-  quarter: 1000,
-  neighbourhood: 600,
-  hamlet: 600,
+  village: 1200,
+  suburb: 1200,
+  quarter: 700,
+  neighbourhood: 500,
+  hamlet: 400,
 };
 const TOWN_RADII_M: RadiusByPlaceTag = { city: 15_000, town: 5000 };
 
@@ -60,7 +60,7 @@ function indexLocalities(
       .sort(
         (first, second) => first.relativeDistance - second.relativeDistance,
       );
-    return nearest?.name;
+    return nearest && nearest.relativeDistance <= 1 ? nearest.name : undefined;
   };
 }
 

@@ -2,7 +2,9 @@ import type { PlaceCandidate } from '../place.types.ts';
 import type { QueryWord } from './query-word.ts';
 import { isGenericWord } from './vocabulary.ts';
 
-const WORD_SCORES = { exact: 1, synonym: 0.97, prefix: 0.9, correction: 0.7 };
+const WORD_SCORES = { exact: 1, synonym: 0.97, prefix: 0.8, correction: 0.7 };
+/** Added in proportion to the share of the term that the prefix covers. */
+const PREFIX_LENGTH_BONUS = 0.15;
 const GENERIC_WORD_WEIGHT = 0.2;
 /** Applies to a word that is found in the second line or the keywords instead of the name. */
 const CONTEXT_FACTOR = 0.6;
@@ -27,7 +29,10 @@ function scoreWord(word: QueryWord, term: string): number {
     return WORD_SCORES.synonym;
   }
   if (word.matchesAsPrefix && term.startsWith(word.text)) {
-    return WORD_SCORES.prefix;
+    return (
+      WORD_SCORES.prefix +
+      (PREFIX_LENGTH_BONUS * word.text.length) / term.length
+    );
   }
   return word.corrections.includes(term) ? WORD_SCORES.correction : 0;
 }
