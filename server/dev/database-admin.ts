@@ -1,11 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { loadConfig } from '../src/config.ts';
-import {
-  createDatabase,
-  createPool,
-  type Database,
-} from '../src/database/connection.ts';
+import { withDatabase } from '../src/database/connection.ts';
 
 export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
@@ -15,19 +11,6 @@ function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${name}`;
   return url.href;
-}
-
-/** Runs `operation` on one connection, then closes it. */
-export async function withDatabase<Result>(
-  databaseUrl: string,
-  operation: (database: Database) => Promise<Result>,
-): Promise<Result> {
-  const pool = createPool(databaseUrl, 1);
-  try {
-    return await operation(createDatabase(pool));
-  } finally {
-    await pool.end();
-  }
 }
 
 export async function createDatabaseIfAbsent(
@@ -74,3 +57,5 @@ export async function createTemporaryDatabase(
     },
   };
 }
+
+export { withDatabase };

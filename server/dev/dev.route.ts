@@ -15,7 +15,10 @@ import type { FakeClock } from '../test/support/fake-clock.ts';
 import type { FakeMessageSender } from '../test/support/fake-message-sender.ts';
 import { TEST_PHONE_NUMBER } from './test-account.ts';
 
+/** The preview's simulator makes a shorter advance every second. */
+const MIN_RETENTION_ADVANCE_S = 60;
 const MAX_ADVANCE_S = 365 * 24 * 3600;
+const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 interface DevRouteOptions {
   services: Services;
@@ -29,14 +32,20 @@ const registerDevRoutes: FastifyPluginAsyncTypebox<DevRouteOptions> = async (
   app,
   { services, clock, messageSender, startLocation },
 ) => {
-  const { messaging, monitor } = services;
+  const { messaging, monitor, retention } = services;
   const channel = Type.Enum(CHANNELS);
 
   // The browser preview has its own origin.
   await app.register(cors, {
-    origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
+    origin: PREVIEW_ORIGIN_PATTERN,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 7200,
+  });
+  // The plugin's hook runs after authentication, so it never sees a 401.
+  app.addHook('onError', async ({ headers: { origin = '' } }, reply) => {
+    if (PREVIEW_ORIGIN_PATTERN.test(origin)) {
+      void reply.header('access-control-allow-origin', origin);
+    }
   });
 
   app.get('/dev/test-account', () => ({
@@ -115,6 +124,9 @@ const registerDevRoutes: FastifyPluginAsyncTypebox<DevRouteOptions> = async (
       clock.advanceTime(body.seconds * SECOND_MS);
       await monitor.processDueDeadlines();
       await messaging.drain();
+      if (body.seconds >= MIN_RETENTION_ADVANCE_S) {
+        await retention.deleteExpiredData();
+      }
       return { now: clock.getCurrentTime() };
     },
   );

@@ -4,11 +4,12 @@ import path from 'node:path';
 import closeWithGrace from 'close-with-grace';
 import { Type } from 'typebox';
 import { buildApp } from '../src/app.ts';
-import { type Config, loadConfig, readSettings } from '../src/config.ts';
+import { type Config, loadConfig } from '../src/config.ts';
 import { createServerContext } from '../src/context.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
 import { createValhallaRoutePlanner } from '../src/modules/routing/valhalla-route-planner.ts';
 import { createServices, startWorkers, stopWorkers } from '../src/services.ts';
+import { readSettings } from '../src/settings.ts';
 import { createFakeClock } from '../test/support/fake-clock.ts';
 import { createFakeMessageSender } from '../test/support/fake-message-sender.ts';
 import {

@@ -25,6 +25,7 @@ import { tilesRoutes } from './modules/tiles/tiles.route.ts';
 import { trustedPersonRoutes } from './modules/trusted-people/trusted-person.route.ts';
 import { userRoutes } from './modules/users/user.route.ts';
 import { authenticationPlugin } from './plugins/authentication.plugin.ts';
+import { connectionDrainPlugin } from './plugins/connection-drain.plugin.ts';
 import {
   errorHandlerPlugin,
   sendError,
@@ -37,6 +38,8 @@ import type { Services } from './services.ts';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 1024;
+/** For receiving a request. A 2 MB selfie takes 40 s at 400 kbit/s. */
+const REQUEST_TIMEOUT_MS = 120_000;
 
 async function registerPrivateRoutes(
   app: FastifyInstance,
@@ -78,6 +81,7 @@ export async function buildApp(
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES,
     frameworkErrors: sendError,
   });
@@ -87,6 +91,7 @@ export async function buildApp(
   await app.register(fastifyWebsocket, {
     options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
   });
+  await app.register(connectionDrainPlugin);
   await app.register(errorHandlerPlugin);
   await app.register(securityHeadersPlugin, { config });
   await app.register(requestLimitPlugin, { config });

@@ -1,24 +1,49 @@
-import { envSchema } from 'env-schema';
-import { type Static, type TObject, Type } from 'typebox';
+import { type Static, Type } from 'typebox';
+import {
+  originSettingSchema,
+  readSettings,
+  readVariables,
+} from './settings.ts';
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+
+const mapStyleUrlSchema = Type.Optional(
+  Type.String({
+    pattern: '^https?://\\S+$',
+    description: 'an HTTP or HTTPS URL',
+  }),
+);
+
+export const databaseUrlSchema = Type.String({
+  pattern: '^postgres(ql)?://',
+  description: 'a URL such as postgres://USER:PASSWORD@HOST/waylight',
+});
 
 export const configSchema = Type.Object({
   DATABASE_URL: Type.String({
-    pattern: '^postgres(ql)?://',
+    ...databaseUrlSchema,
     default: 'postgres://localhost/waylight_dev',
   }),
   DATABASE_POOL_SIZE: Type.Integer({ minimum: 4, default: 10 }),
+  DATABASE_TIMEOUT_MS: Type.Integer({ minimum: 0, default: 0 }),
   HOST: Type.String({ default: '127.0.0.1' }),
   PORT: Type.Integer({ minimum: 0, maximum: 65535, default: 3000 }),
-  PUBLIC_URL: Type.Optional(Type.String({ pattern: '^https?://[^/]+/?$' })),
+  PUBLIC_URL: Type.Optional(originSettingSchema),
   DATA_DIRECTORY: Type.String({ default: 'data' }),
   LIVE_PAGE_DIRECTORY: Type.String({ default: 'dist/live-page' }),
-  TRUSTED_PROXIES: Type.Optional(Type.String()),
+  TRUSTED_PROXIES: Type.Optional(
+    Type.String({
+      pattern: '^[0-9a-fA-F]*[.:][0-9a-fA-F.:/, ]+$',
+      description: 'IP addresses or CIDR ranges, separated by commas',
+    }),
+  ),
   REQUESTS_PER_MINUTE: Type.Integer({ minimum: 1, default: 3000 }),
   MESSAGE_TIMEOUT_MS: Type.Integer({ minimum: 1, default: 8000 }),
-  MAP_STYLE_URL_LIGHT: Type.Optional(Type.String({ pattern: '^https?://' })),
-  MAP_STYLE_URL_DARK: Type.Optional(Type.String({ pattern: '^https?://' })),
-  LOG_LEVEL: Type.Enum(['debug', 'info', 'warn', 'error', 'silent'], {
+  MAP_STYLE_URL_LIGHT: mapStyleUrlSchema,
+  MAP_STYLE_URL_DARK: mapStyleUrlSchema,
+  LOG_LEVEL: Type.Enum(LOG_LEVELS, {
     default: 'info',
+    description: `one of ${LOG_LEVELS.join(', ')}`,
   }),
 });
 
@@ -27,24 +52,13 @@ export type Config = Static<typeof configSchema> & {
   PUBLIC_URL: string;
 };
 
-/** Validates the variables of `schema` from the environment and `.env`. */
-export function readSettings<Schema extends TObject>(
-  schema: Schema,
-): Static<Schema> {
-  return envSchema<Static<Schema>>({ schema, dotenv: true });
-}
-
 /** Validates `variables` and applies the defaults. */
 export function createConfig(variables: Record<string, unknown>): Config {
-  const settings = envSchema<Static<typeof configSchema>>({
-    schema: configSchema,
-    data: variables,
-    env: false,
-  });
+  const settings = readSettings(configSchema, variables);
   const publicUrl = settings.PUBLIC_URL ?? `http://localhost:${settings.PORT}`;
   return { ...settings, PUBLIC_URL: new URL(publicUrl).origin };
 }
 
 export function loadConfig(): Config {
-  return createConfig(readSettings(configSchema));
+  return createConfig(readVariables());
 }

@@ -26,11 +26,11 @@ export function createServerContext(
   clock: Clock,
   logger: Logger = createLogger(config.LOG_LEVEL),
 ): ServerContext {
-  const pool = createPool(
-    config.DATABASE_URL,
-    config.DATABASE_POOL_SIZE,
-    error => logger.warn({ err: error }, 'Database connection lost'),
-  );
+  const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, {
+    timeoutMs: config.DATABASE_TIMEOUT_MS,
+    onConnectionError: error =>
+      logger.warn({ err: error }, 'Database connection lost'),
+  });
   return {
     config,
     clock,

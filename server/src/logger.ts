@@ -1,6 +1,19 @@
 import type { FastifyRequest } from 'fastify';
+import { DatabaseError } from 'pg';
 import { type DestinationStream, type Logger, pino } from 'pino';
 import { redactSensitiveText } from './domain/redaction.ts';
+
+/** The SQLSTATE class whose messages quote the rejected value. */
+const DATA_EXCEPTION_CLASS = '22';
+
+function getSafeMessage(error: Error): string {
+  const isDataException =
+    error instanceof DatabaseError &&
+    error.code?.startsWith(DATA_EXCEPTION_CLASS);
+  return redactSensitiveText(
+    isDataException ? error.message.replace(/".*"/s, '[value]') : error.message,
+  );
+}
 
 /** Keeps listed fields only: the `detail` of a pg error repeats row values. */
 function serializeError(error: unknown): Record<string, unknown> {
@@ -10,7 +23,7 @@ function serializeError(error: unknown): Record<string, unknown> {
   return {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,
-    message: redactSensitiveText(error.message),
+    message: getSafeMessage(error),
     stack: error.stack?.match(/^ {4}at .*$/gm)?.join('\n'),
   };
 }
@@ -25,7 +38,17 @@ export function createLogger(
   destination?: DestinationStream,
 ): Logger {
   return pino(
-    { level, serializers: { err: serializeError, req: serializeRequest } },
+    {
+      level,
+      serializers: {
+        err: serializeError,
+        req: serializeRequest,
+        // Libraries pass an error's own message, or a URL, as the log message.
+        msg: message => redactSensitiveText(String(message)),
+      },
+      // @fastify/websocket logs the URL of a refused upgrade as `path`.
+      redact: { paths: ['path'], remove: true },
+    },
     destination,
   );
 }

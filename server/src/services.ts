@@ -21,6 +21,10 @@ import {
   type Monitor,
 } from './modules/monitor/monitor.service.ts';
 import type { PushGateway } from './modules/push/push-gateway.ts';
+import {
+  createRetention,
+  type Retention,
+} from './modules/retention/retention.service.ts';
 import type { RoutePlanner } from './modules/routing/route-planner.ts';
 import {
   createShareLinkService,
@@ -50,6 +54,7 @@ export interface Services extends Gateways {
   journeyContext: JourneyContext;
   messaging: Messaging;
   monitor: Monitor;
+  retention: Retention;
   shareLinkService: ShareLinkService;
   trustedPersonService: TrustedPersonService;
   userService: UserService;
@@ -70,6 +75,7 @@ export function createServices(
     dispatcher,
   });
   const monitor = createMonitor(journeyContext);
+  const retention = createRetention(journeyContext);
 
   return {
     ...gateways,
@@ -79,10 +85,11 @@ export function createServices(
     journeyContext,
     messaging,
     monitor,
+    retention,
     shareLinkService: createShareLinkService(context),
     trustedPersonService: createTrustedPersonService(context),
     userService: createUserService(context),
-    workers: [monitor, dispatcher, pushGateway],
+    workers: [retention, monitor, dispatcher, pushGateway],
   };
 }
 

@@ -1,7 +1,14 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import type { FastifyRequest } from 'fastify';
 import { fastifyPlugin } from 'fastify-plugin';
 import type { Config } from '../config.ts';
 import { ApiError } from '../errors.ts';
+
+/** Returns the client's IPv4 address or IPv6 /64 network. */
+export function getClientAddress(request: FastifyRequest): string {
+  // `ip` is undefined once the client has disconnected.
+  return normalizeIP(request.ip ?? '');
+}
 
 /** A flood limit per process. Limits that span processes are in modules/rate-limits. */
 export const requestLimitPlugin = fastifyPlugin<{ config: Config }>(
@@ -11,10 +18,7 @@ export const requestLimitPlugin = fastifyPlugin<{ config: Config }>(
       timeWindow: 60_000,
       // Mobile carriers put many phones behind one address, so a private route
       // counts per bearer token.
-      keyGenerator: request =>
-        (request.routeOptions.schema?.security &&
-          request.headers.authorization) ||
-        request.ip,
+      keyGenerator: request => request.tokenHash || getClientAddress(request),
       errorResponseBuilder: () => new ApiError('rateLimited'),
     });
   },

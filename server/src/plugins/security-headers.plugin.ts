@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet';
 import { fastifyPlugin } from 'fastify-plugin';
+import helmet from 'helmet';
 import type { Config } from '../config.ts';
 
 export const securityHeadersPlugin = fastifyPlugin<{ config: Config }>(
@@ -8,7 +8,8 @@ export const securityHeadersPlugin = fastifyPlugin<{ config: Config }>(
       .filter(url => url !== undefined)
       .map(url => new URL(url).origin);
 
-    await app.register(helmet, {
+    // Built once. @fastify/helmet would build it again for every request.
+    const setHelmetHeaders = helmet({
       contentSecurityPolicy: {
         useDefaults: false,
         directives: {
@@ -23,12 +24,12 @@ export const securityHeadersPlugin = fastifyPlugin<{ config: Config }>(
       },
     });
 
-    // Routes that serve public assets or tiles replace cache-control.
-    app.addHook('onRequest', (_request, reply, done) => {
+    app.addHook('onRequest', (request, reply, done) => {
+      // Routes that serve public assets or tiles replace cache-control.
       void reply
         .header('cache-control', 'no-store')
         .header('x-robots-tag', 'noindex');
-      done();
+      setHelmetHeaders(request.raw, reply.raw, () => done());
     });
   },
 );

@@ -1,5 +1,6 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from 'typebox';
+import { getClientAddress } from '../../plugins/request-limit.plugin.ts';
 import {
   createTextSchema,
   noContentSchema,
@@ -27,7 +28,10 @@ export const signInRoutes: FastifyPluginAsyncTypebox<AuthRouteOptions> = async (
       },
     },
     async (request, reply) => {
-      await authService.requestCode(request.body.phoneNumber, request.ip);
+      await authService.requestCode(
+        request.body.phoneNumber,
+        getClientAddress(request),
+      );
       return reply.code(204).send(null);
     },
   );

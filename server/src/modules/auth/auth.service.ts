@@ -1,8 +1,10 @@
 import { randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import { parseDigits } from 'libphonenumber-js';
+import PQueue from 'p-queue';
 import { addMilliseconds } from '../../clock.ts';
 import type { ServerContext } from '../../context.ts';
+import type { Database } from '../../database/connection.ts';
 import {
   MAX_SIGN_IN_ATTEMPTS,
   SIGN_IN_CODE_LENGTH,
@@ -34,10 +36,12 @@ export interface AuthService {
 }
 
 const deriveKey = promisify<string, string, number, Buffer>(scrypt);
+// scrypt runs in libuv's thread pool, where a backlog would delay the DNS lookup for an alert.
+const hashQueue = new PQueue({ concurrency: 1 });
 
 /** A code has only a million values, so a fast hash would not protect it. */
 async function hashCode(code: string, salt: string): Promise<string> {
-  const key = await deriveKey(code, salt, 32);
+  const key = await hashQueue.add(() => deriveKey(code, salt, 32));
   return key.toString('base64url');
 }
 
@@ -71,6 +75,25 @@ async function assertCodeMatches(
   throw new ApiError('wrongCode', `That code isn't right. ${tries} left.`);
 }
 
+/** A refusal by one limit rolls back the counts of the others. */
+function consumeCodeLimits(
+  database: Database,
+  phoneE164: string,
+  ipAddress: string,
+  now: Date,
+): Promise<void> {
+  const limits = [
+    ['signInCodesPerAddress', ipAddress],
+    ['dailySignInCodesPerNumber', phoneE164],
+    ['signInCodesPerNumber', phoneE164],
+  ] as const;
+  return database.transaction().execute(async transaction => {
+    for (const [name, subject] of limits) {
+      await consumeRateLimit(transaction, name, subject, now);
+    }
+  });
+}
+
 export function createAuthService(
   { database, clock }: ServerContext,
   messaging: Messaging,
@@ -79,27 +102,7 @@ export function createAuthService(
     async requestCode(phoneNumber, ipAddress) {
       const phoneE164 = requirePhoneE164(phoneNumber);
       const now = clock.getCurrentTime();
-      // A refusal by one limit rolls back the counts of the others.
-      await database.transaction().execute(async transaction => {
-        await consumeRateLimit(
-          transaction,
-          'signInCodesPerAddress',
-          ipAddress,
-          now,
-        );
-        await consumeRateLimit(
-          transaction,
-          'dailySignInCodesPerNumber',
-          phoneE164,
-          now,
-        );
-        await consumeRateLimit(
-          transaction,
-          'signInCodesPerNumber',
-          phoneE164,
-          now,
-        );
-      });
+      await consumeCodeLimits(database, phoneE164, ipAddress, now);
 
       const code = generateCode();
       const salt = generateToken();

@@ -17,6 +17,8 @@ export const healthRoutes: FastifyPluginAsyncTypebox<{
   app.get(
     '/health',
     {
+      // A 429 would make the load balancer remove a working process.
+      config: { rateLimit: false },
       schema: {
         operationId: 'getHealth',
         summary: 'Check the database, the monitor and the dispatcher',

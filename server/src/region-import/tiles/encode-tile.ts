@@ -47,7 +47,7 @@ function convertFeature(feature: RawFeature): VectorTileFeatureLike {
     loadGeometry: () =>
       feature.type === SINGLE_POINT_TYPE
         ? [[new Point(feature.x, feature.y)]]
-        : feature.geometry.map(convertRing),
+        : [feature.geometry].flat().map(convertRing),
   };
 }
 

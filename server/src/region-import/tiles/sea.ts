@@ -17,6 +17,14 @@ import {
   projectOntoPerimeter,
 } from './bounds-perimeter.ts';
 
+/** Footways are excluded, because many are on piers and tidal flats. */
+const LAND_ROAD_CLASSES = new Set<string | undefined>([
+  'residential',
+  'unclassified',
+  'tertiary',
+  'service',
+  'track',
+]);
 const MAX_LAND_SAMPLE_COUNT = 1000;
 
 /** Allows for the few streets that are on piers and causeways. */
@@ -65,19 +73,26 @@ function findGapLines(chains: Position[][], bounds: Bounds): Position[][] {
       .filter(position => isInsideBounds(position, bounds));
 
   const starts = listEndpoints(0);
-  const ends = starts.length > 0 ? listEndpoints(-1) : [];
-  return ends.flatMap(end => {
-    const start = findMinimum(starts, candidate =>
-      getPlanarDistance(end, candidate),
-    );
-    const isMutuallyNearest =
-      findMinimum(ends, candidate => getPlanarDistance(candidate, start)) ===
-      end;
-    return isMutuallyNearest &&
-      getPlanarDistance(end, start) < getInset(end) + getInset(start)
-      ? [[end, start]]
-      : [];
-  });
+  const candidates = listEndpoints(-1)
+    .flatMap(end =>
+      starts.map(start => ({
+        end,
+        start,
+        length: getPlanarDistance(end, start),
+      })),
+    )
+    .filter(
+      ({ end, start, length }) => length < getInset(end) + getInset(start),
+    )
+    .sort((first, second) => first.length - second.length);
+
+  const gapLines: Position[][] = [];
+  for (const { end, start } of candidates) {
+    if (!gapLines.some(line => line.includes(end) || line.includes(start))) {
+      gapLines.push([end, start]);
+    }
+  }
+  return gapLines;
 }
 
 function clipAndJoinLines(
@@ -115,14 +130,14 @@ function isClockwise(ring: Ring): boolean {
   return signedArea > 0;
 }
 
-/** An incomplete or reversed coastline can enclose land. Residential streets show where it did. */
+/** An incomplete or reversed coastline can enclose land. Roads show where it did. */
 function removePolygonsOverLand(
   polygons: Ring[][],
   { features }: OsmExtract,
 ): Ring[][] {
   const streets = features.filter(
     ({ tags }) =>
-      tags.highway === 'residential' && !tags.bridge && !tags.tunnel,
+      LAND_ROAD_CLASSES.has(tags.highway) && !tags.bridge && !tags.tunnel,
   );
   const stride = Math.ceil(streets.length / MAX_LAND_SAMPLE_COUNT);
   const samples = streets

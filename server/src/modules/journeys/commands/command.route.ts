@@ -1,5 +1,6 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { idParamsSchema } from '../../../schemas/common.schema.ts';
+import { discardInvalidOptionalFields } from '../../../schemas/optional-fields.ts';
 import type { JourneyRouteOptions } from '../journey-context.ts';
 import { getJourneyKey } from '../journey-key.ts';
 import {
@@ -10,6 +11,9 @@ import {
 } from '../journey-request.schema.ts';
 import { journeyStatusSchema } from '../journey.schema.ts';
 import { executeCommand } from './command.service.ts';
+
+// The phone sends commands in order, so a limit on any of them could delay an alert.
+const commandConfig = { rateLimit: false } as const;
 
 const commandSchema = {
   params: idParamsSchema,
@@ -27,7 +31,8 @@ export const commandRoutes: FastifyPluginAsyncTypebox<
   app.post(
     '/journeys/:id/checkin',
     {
-      config: { rateLimit: false },
+      config: commandConfig,
+      preValidation: discardInvalidOptionalFields,
       schema: {
         ...commandSchema,
         operationId: 'reportCheckIn',
@@ -45,7 +50,8 @@ export const commandRoutes: FastifyPluginAsyncTypebox<
   app.post(
     '/journeys/:id/alert',
     {
-      config: { rateLimit: false },
+      config: commandConfig,
+      preValidation: discardInvalidOptionalFields,
       schema: {
         ...commandSchema,
         operationId: 'sendAlert',
@@ -63,6 +69,7 @@ export const commandRoutes: FastifyPluginAsyncTypebox<
   app.post(
     '/journeys/:id/alert/resolve',
     {
+      config: commandConfig,
       schema: {
         ...commandSchema,
         operationId: 'resolveAlert',
@@ -80,6 +87,7 @@ export const commandRoutes: FastifyPluginAsyncTypebox<
   app.post(
     '/journeys/:id/arrive',
     {
+      config: commandConfig,
       schema: {
         ...commandSchema,
         operationId: 'reportArrival',
@@ -97,6 +105,7 @@ export const commandRoutes: FastifyPluginAsyncTypebox<
   app.post(
     '/journeys/:id/cancel',
     {
+      config: commandConfig,
       schema: {
         ...commandSchema,
         operationId: 'cancelJourney',

@@ -1,3 +1,4 @@
+import { request } from 'undici';
 import type { OutgoingMessage, SendResult } from '../message-sender.ts';
 import type { ProviderSettings } from '../provider-settings.schema.ts';
 import { isGsm7Text } from './gsm-alphabet.ts';
@@ -61,16 +62,18 @@ export async function sendSms(
       errorClass: 'recipient',
     };
   }
-  const response = await fetch(buildSendUrl(settings, message), { signal });
-  const reply = await response.text();
-  if (response.status === 202) {
+  const { statusCode, body } = await request(buildSendUrl(settings, message), {
+    signal,
+  });
+  const reply = await body.text();
+  if (statusCode === 202) {
     // `3:` means that the carrier link is down and Kannel has stored the message.
     return { status: reply.startsWith('3:') ? 'queued' : 'sent' };
   }
-  const isRefused = response.status === 400 || response.status === 403;
+  const isRefused = statusCode === 400 || statusCode === 403;
   return {
     status: 'failed',
-    error: `kannel:http${response.status}`,
+    error: `kannel:http${statusCode}`,
     errorClass: isRefused ? 'operator' : 'transient',
   };
 }

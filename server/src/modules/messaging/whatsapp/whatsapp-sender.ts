@@ -1,4 +1,5 @@
-import { Value } from 'typebox/value';
+import { Compile } from 'typebox/compile';
+import { request } from 'undici';
 import type {
   OutgoingMessage,
   SendFailure,
@@ -8,6 +9,9 @@ import type { ProviderSettings } from '../provider-settings.schema.ts';
 import { errorReplySchema, sendReplySchema } from './whatsapp.schema.ts';
 
 const TEMPLATE_LANGUAGE = 'en';
+
+const sendReplyValidator = Compile(sendReplySchema);
+const errorReplyValidator = Compile(errorReplySchema);
 
 /** Service and rate-limit errors. */
 const TRANSIENT_ERROR_CODES = new Set([
@@ -61,7 +65,8 @@ export async function sendWhatsAppMessage(
   signal: AbortSignal,
 ): Promise<SendResult> {
   const path = `/${settings.WHATSAPP_API_VERSION}/${settings.WHATSAPP_PHONE_NUMBER_ID}/messages`;
-  const response = await fetch(new URL(path, settings.WHATSAPP_API_URL), {
+  const url = new URL(path, settings.WHATSAPP_API_URL);
+  const { statusCode, body } = await request(url, {
     method: 'POST',
     headers: {
       authorization: `Bearer ${settings.WHATSAPP_ACCESS_TOKEN}`,
@@ -71,9 +76,9 @@ export async function sendWhatsAppMessage(
     signal,
   });
   // A proxy in front of the API can answer with HTML.
-  const reply: unknown = await response.json().catch(() => null);
+  const reply: unknown = await body.json().catch(() => null);
 
-  if (response.ok && Value.Check(sendReplySchema, reply)) {
+  if (statusCode < 300 && sendReplyValidator.Check(reply)) {
     const whatsAppId = reply.contacts?.[0]?.wa_id;
     const alias = whatsAppId && `+${whatsAppId}`;
     return {
@@ -85,11 +90,11 @@ export async function sendWhatsAppMessage(
       alias: alias === message.to ? undefined : alias,
     };
   }
-  return Value.Check(errorReplySchema, reply)
+  return errorReplyValidator.Check(reply)
     ? classifyWhatsAppError(reply.error.code)
     : {
         status: 'failed',
-        error: `whatsapp:http${response.status}`,
+        error: `whatsapp:http${statusCode}`,
         errorClass: 'transient',
       };
 }
