@@ -1,11 +1,15 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const serverDirectory = path.join(__dirname, 'server').replace(/\W/g, '\\$&');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    // The app shares only server/src/domain. With server/node_modules hidden,
+    // the domain's libphonenumber-js resolves to the app's copy.
+    blockList: [
+      new RegExp(`^${serverDirectory}[/\\\\](?!src$|src[/\\\\]domain\\b)`),
+      /[/\\]__tests__[/\\]/,
+    ],
+  },
+});
