@@ -16,6 +16,7 @@ const firebase = {
 };
 
 module.exports = {
+  project: { ios: { automaticPodsInstallation: true } },
   dependencies: {
     '@react-native-firebase/app': firebase,
     '@react-native-firebase/crashlytics': firebase,

@@ -1,7 +1,7 @@
 import type { Adapters } from '../../src/core/interfaces/adapters.interface';
 import type { DevEnvironment } from '../dev-api';
 import type { Simulator } from '../simulator/simulator';
-import { createFakeCamera } from './fake-camera';
+import { FakeCameraPreview } from './fake-camera';
 import { createFakeCheckInNotifier } from './fake-check-in-notifier';
 import { createFakeLocationTracker } from './fake-location-tracker';
 import { createFakeMapView } from './fake-map-view';
@@ -22,7 +22,7 @@ export function createFakeAdapters(
 ): Adapters {
   const { store, clock } = simulator;
   return {
-    camera: createFakeCamera(),
+    camera: { Preview: FakeCameraPreview },
     checkInNotifier: createFakeCheckInNotifier(simulator),
     clock,
     crashReporter: { reportError: console.error },

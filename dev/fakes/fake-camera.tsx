@@ -1,6 +1,5 @@
 import { type ReactElement, useImperativeHandle } from 'react';
 import type {
-  Camera,
   CameraPreviewProps,
   Selfie,
 } from '../../src/core/interfaces/camera.interface';
@@ -16,7 +15,10 @@ async function captureSelfie(): Promise<Selfie> {
   return { uri: URL.createObjectURL(file), file };
 }
 
-function FakeCameraPreview({ ref, onReady }: CameraPreviewProps): ReactElement {
+export function FakeCameraPreview({
+  ref,
+  onReady,
+}: CameraPreviewProps): ReactElement {
   useImperativeHandle(ref, () => ({ captureSelfie }));
   return (
     <img
@@ -26,11 +28,4 @@ function FakeCameraPreview({ ref, onReady }: CameraPreviewProps): ReactElement {
       onLoad={onReady}
     />
   );
-}
-
-export function createFakeCamera(): Camera {
-  return {
-    Preview: FakeCameraPreview,
-    deleteSelfie: async ({ uri }) => URL.revokeObjectURL(uri),
-  };
 }

@@ -6,6 +6,7 @@ import {
   type Metrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { useTheme } from '../../shared/theme';
 import { redactError } from './crash-reporting/redact-error.util';
 
 /** React passes an uncaught render error to the native crash report without the global error handler. */
@@ -26,10 +27,13 @@ function estimateMetrics(): Metrics {
 }
 
 export function NativeRoot({ children }: PropsWithChildren): ReactElement {
+  // The native splash screen stays behind the app, and must not show during a transition.
+  const backgroundColor = useTheme().colors.background;
   return (
     <ErrorBoundary fallbackRender={throwRedactedError}>
       <SafeAreaProvider
         initialMetrics={initialWindowMetrics ?? estimateMetrics()}
+        style={{ backgroundColor }}
       >
         {children}
       </SafeAreaProvider>

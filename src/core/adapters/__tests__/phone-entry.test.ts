@@ -27,6 +27,9 @@ jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-keychain', () => ({
   getGenericPassword: async () => ({ password: 'token-1' }),
 }));
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-vision-camera', () => ({}));
 

@@ -28,7 +28,7 @@ export interface JourneyService {
   sendAlert(): Promise<void>;
   resolveAlert(): Promise<void>;
   confirmArrival(options: { awaitSelfie: boolean }): Promise<void>;
-  /** The caller deletes the file. After a failure the arrival message still goes out. */
+  /** After a failure the arrival message still goes out. */
   uploadSelfie(selfie: Selfie): Promise<void>;
   skipSelfie(): Promise<void>;
   cancelJourney(): Promise<void>;
