@@ -2,7 +2,6 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { withDatabase } from '../../../../dev/database-admin.ts';
 import { encodeOsmPbf } from '../../../../dev/sample-town/osm-pbf-encoder.ts';
 import { createFakeClock } from '../../../../test/support/fake-clock.ts';
 import { buildTestApp } from '../../../../test/support/test-app.ts';
@@ -16,6 +15,7 @@ import {
   getDistanceM,
   JOURNEY_MODES,
 } from '../../../domain/index.ts';
+import { withDatabase } from '../../../database/connection.ts';
 import { importRegion } from '../../../region-import/import-region.ts';
 import type { OsmElement } from '../../../region-import/osm/osm.types.ts';
 import { getLocation } from '../../../../test/support/place.factory.ts';
