@@ -12,7 +12,7 @@ import {
 import { openLivePage } from '../support/live-page';
 
 test('Empty trusted list', async ({ page, phone, account }) => {
-  await phone.launch(account);
+  await phone.launch(account, { hasMap: false });
 
   await pressButton(page, 'Start journey');
 
@@ -24,7 +24,7 @@ test('Empty trusted list', async ({ page, phone, account }) => {
 
 test('Start a journey', async ({ page, context, phone, account, inbox }) => {
   const person = await account.addTrustedPerson();
-  await phone.launch(account);
+  await phone.launch(account, { hasMap: false });
 
   await startJourney(page);
 
@@ -38,7 +38,7 @@ test('Start a journey', async ({ page, context, phone, account, inbox }) => {
 
 test('Vehicle details', async ({ page, context, phone, account, inbox }) => {
   const person = await account.addTrustedPerson();
-  await phone.launch(account);
+  await phone.launch(account, { hasMap: false });
   await startJourney(page, 'Taxi');
   const livePage = await openLivePage(
     context,
@@ -54,7 +54,7 @@ test('Vehicle details', async ({ page, context, phone, account, inbox }) => {
 
 test('Delete a journey', async ({ page, context, phone, account, inbox }) => {
   const person = await account.addTrustedPerson();
-  await phone.launch(account);
+  await phone.launch(account, { hasMap: false });
   await startJourney(page);
   const shareLink = await inbox.waitForShareLink(person);
   await cancelJourney(page);
@@ -105,6 +105,7 @@ test('A journey to a dropped pin works far outside the region', async ({
   );
   await expect(livePage.getByText('-41.29000, 174.78000')).toBeVisible();
 
+  await pressButton(page, 'Back to Home');
   await phone.update({ movement: 'followRoute' });
   await phone.skipTime(600);
   await expect(getHeading(page, 'Your people were told')).toBeVisible();

@@ -11,7 +11,7 @@ function listTimes({ points }: PointList) {
 
 test('Offline queueing', async ({ page, phone, account }) => {
   await account.addTrustedPerson();
-  await phone.launch(account, { movement: 'followRoute' });
+  await phone.launch(account, { movement: 'followRoute', hasMap: false });
   await startJourney(page);
   const { data: journey } = await account.api.get('/journeys/current');
 

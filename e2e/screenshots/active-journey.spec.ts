@@ -26,7 +26,10 @@ test('A walk with an alert', async ({ page, phone, account, devApi }) => {
   await captureJourneyState(page, 'active-waiting-for-gps', 'Waiting for GPS…');
 
   await phone.update({ hasGps: true });
+  // On Home no map is drawn for each of the skipped fixes.
+  await pressButton(page, 'Back to Home');
   await phone.skipTime(300);
+  await pressButton(page, 'Open journey');
   await captureJourneyState(
     page,
     'active-moving',

@@ -30,9 +30,10 @@ function useHeadline({ mode }: JourneyDetails): {
   const state = useAppSelector(selectJourneyState);
 
   if (alert) {
-    return alert.phase === 'undelivered'
-      ? { title: alert.title, icon: alert.icon, tone: 'warning' }
-      : { title: alert.title, icon: 'alert-circle', tone: 'danger' };
+    return {
+      ...alert,
+      tone: alert.phase === 'undelivered' ? 'warning' : 'danger',
+    };
   }
   return state === 'checkInPending'
     ? {

@@ -1,6 +1,7 @@
 import {
   type AlertCause,
   formatTime,
+  MAX_RULE_ACCURACY_M,
   MINUTE_MS,
   NO_SIGNAL_TIMEOUT_MS,
 } from '../../../core/domain';
@@ -42,7 +43,7 @@ const UNCONFIRMED_STATUSES = {
 function describeSentAlert(
   cause: AlertCause,
   time: string,
-  hasPosition: boolean,
+  hasExactPosition: boolean,
 ): string {
   if (cause === 'noSignal') {
     return `Sent at ${time}, after ${NO_SIGNAL_TIMEOUT_MS / MINUTE_MS} minutes without signal`;
@@ -50,17 +51,19 @@ function describeSentAlert(
   if (cause !== 'manual' && cause !== 'help') {
     return `Sent at ${time}, after a missed check-in`;
   }
-  return hasPosition
+  return hasExactPosition
     ? `Your exact location was sent at ${time}`
-    : `Sent at ${time}. We don't have your location yet`;
+    : `You asked for help at ${time}`;
 }
 
 /** Null without an alert. */
 export function useAlertStatus(): AlertStatus | null {
   const alert = useAppSelector(selectAlert);
   const hasEveryRecipientFailed = useAppSelector(selectHasEveryRecipientFailed);
-  const hasPosition = useAppSelector(
-    state => alert !== null && selectPosition(state) !== null,
+  const hasExactPosition = useAppSelector(
+    state =>
+      alert !== null &&
+      (selectPosition(state)?.accuracyM ?? Infinity) <= MAX_RULE_ACCURACY_M,
   );
 
   if (!alert) {
@@ -77,12 +80,12 @@ export function useAlertStatus(): AlertStatus | null {
   }
   return {
     phase: 'sent',
-    icon: 'alert',
+    icon: 'megaphone',
     title: 'Your people were alerted',
     detail: describeSentAlert(
       alert.cause,
       formatTime(alert.occurredAt),
-      hasPosition,
+      hasExactPosition,
     ),
   };
 }

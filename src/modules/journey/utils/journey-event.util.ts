@@ -46,7 +46,7 @@ const DEFAULT_DESCRIPTIONS: Record<JourneyEventType, EventDescription> = {
     title: 'You said you were OK',
   },
   checkInMissed: {
-    icon: 'alert',
+    icon: 'megaphone',
     tone: 'danger',
     title: "You didn't answer",
     detail: ALERTED,
@@ -58,7 +58,7 @@ const DEFAULT_DESCRIPTIONS: Record<JourneyEventType, EventDescription> = {
     detail: ALERTED,
   },
   manualAlert: {
-    icon: 'alert',
+    icon: 'megaphone',
     tone: 'danger',
     title: 'You asked for help',
     detail: ALERTED,

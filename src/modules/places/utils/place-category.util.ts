@@ -22,7 +22,7 @@ export const PLACE_CATEGORY_ICONS: Record<PlaceResult['category'], IconName> = {
   health: 'medkit',
   police: 'shield',
   education: 'school',
-  worship: 'flame',
+  worship: 'book',
   culture: 'color-palette',
   sport: 'football',
   other: 'location',

@@ -12,6 +12,7 @@ import { JourneyMap } from './components/journey-map.component';
 import { JourneySheet } from './components/journey-sheet.component';
 import { JourneyTopBar } from './components/journey-top-bar.component';
 import { PositionPanel } from './components/position-panel.component';
+import { TapGuard } from './components/tap-guard.component';
 
 export function ActiveJourneyScreen({
   journey,
@@ -42,11 +43,7 @@ export function ActiveJourneyScreen({
         <JourneySheet
           journey={journey}
           alert={alert}
-          layout={{
-            topInset: topBarHeight,
-            collapsedHeight: sheetHeight,
-            onCollapsedHeightChange: setSheetHeight,
-          }}
+          onCollapsedHeightChange={setSheetHeight}
           onShareLink={viewModel.shareLink}
         />
       </View>
@@ -65,11 +62,13 @@ export function ActiveJourneyScreen({
           />
         ) : (
           <View style={styles.mainActions}>
-            <Button
-              label="I've arrived"
-              icon="checkmark-circle"
-              onPress={viewModel.confirmArrival}
-            />
+            <TapGuard key={viewModel.journeyState}>
+              <Button
+                label="I've arrived"
+                icon="checkmark-circle"
+                onPress={viewModel.confirmArrival}
+              />
+            </TapGuard>
             <AlertHoldButton onAlert={viewModel.sendAlert} />
           </View>
         )}

@@ -1,14 +1,18 @@
 import { useState } from 'react';
 import { useServices } from '../../../../app/services.context';
+import type { JourneyState } from '../../../../core/domain';
 import { usePermissions } from '../../../../shared/hooks/use-permissions.hook';
+import { useAppSelector } from '../../../../store/hooks';
 import {
   useAlertStatus,
   type AlertStatus,
 } from '../../hooks/use-alert-status.hook';
 import type { JourneyDetails } from '../../store/journey-record';
+import { selectJourneyState } from '../../store/journey.selector';
 import { reportLaunchFailure } from '../../utils/launch-failure.util';
 
 interface ActiveJourneyViewModel {
+  journeyState: JourneyState | null;
   alert: AlertStatus | null;
   isConfirmingCancellation: boolean;
   setIsConfirmingCancellation(isConfirming: boolean): void;
@@ -25,11 +29,13 @@ export function useActiveJourneyViewModel({
 }: JourneyDetails): ActiveJourneyViewModel {
   const { journey, adapters } = useServices();
   const { statuses } = usePermissions();
+  const journeyState = useAppSelector(selectJourneyState);
   const alert = useAlertStatus();
   const [isConfirmingCancellation, setIsConfirmingCancellation] =
     useState(false);
 
   return {
+    journeyState,
     alert,
     isConfirmingCancellation,
     setIsConfirmingCancellation,

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useServices } from '../../../../app/services.context';
 import { getErrorMessage } from '../../../../core/api/api-error';
 import type {
@@ -28,7 +28,7 @@ export interface SelfieState {
 }
 
 export function useSelfie(): SelfieState {
-  const { journey, adapters } = useServices();
+  const { journey } = useServices();
   const { selfieDefault } = useCurrentUser();
   const isPermitted = usePermissions().statuses?.camera === 'granted';
   const previewRef = useRef<CameraPreviewHandle>(null);
@@ -42,18 +42,6 @@ export function useSelfie(): SelfieState {
     mutationFn: async () => previewRef.current?.captureSelfie(),
     onError: () => showToast('error', "We couldn't take the photo. Try again."),
   });
-  const selfie = capture.data;
-
-  useEffect(
-    () => () => {
-      if (selfie) {
-        adapters.camera
-          .deleteSelfie(selfie)
-          .catch(adapters.crashReporter.reportError);
-      }
-    },
-    [selfie, adapters],
-  );
 
   return {
     cameraStatus: isPermitted ? cameraStatus : 'unavailable',
@@ -65,7 +53,7 @@ export function useSelfie(): SelfieState {
         showToast('error', "The front camera isn't available.");
       },
     },
-    selfie,
+    selfie: capture.data,
     isCapturing: capture.isPending,
     isUploading: upload.isPending,
     uploadError: upload.isError ? getErrorMessage(upload.error) : undefined,

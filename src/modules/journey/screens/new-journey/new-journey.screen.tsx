@@ -12,7 +12,10 @@ import {
 import { VehicleFields } from '../../components/vehicle-fields.component';
 import { MODE_APPEARANCES } from '../../utils/journey-mode.util';
 import { DestinationPicker } from './components/destination-picker.component';
-import { JourneyWarnings } from './components/journey-warnings.component';
+import {
+  DeviceWarnings,
+  RouteWarnings,
+} from './components/journey-warnings.component';
 import { RecipientPicker } from './components/recipient-picker.component';
 import { RouteCard } from './components/route-card.component';
 import { StartFooter } from './components/start-footer.component';
@@ -62,6 +65,7 @@ export function NewJourneyScreen(): ReactElement {
           />
         </Card>
       )}
+      <DeviceWarnings {...viewModel} />
       <RouteCard {...viewModel} />
       <Section label="How are you travelling?">
         <ChoiceGroup
@@ -71,7 +75,7 @@ export function NewJourneyScreen(): ReactElement {
           onChange={viewModel.setMode}
         />
       </Section>
-      <JourneyWarnings {...viewModel} />
+      <RouteWarnings {...viewModel} />
       {isVehicleMode(mode) && (
         <Section label="Vehicle (optional)">
           <Card isPadded>

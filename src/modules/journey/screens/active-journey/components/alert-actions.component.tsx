@@ -1,14 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button, EmergencyDisclaimer } from '../../../../../shared/components';
 import { spacing } from '../../../../../shared/theme';
 import { CallButton } from '../../../components/call-button.component';
 import { SmsButton } from '../../../components/sms-button.component';
 import type { AlertStatus } from '../../../hooks/use-alert-status.hook';
-
-/** These buttons appear under the thumb that asked for help, whose second tap must not end the alert. */
-const INPUT_DELAY_MS = 700;
-const MIN_BUTTON_WIDTH = 130;
+import { TapGuard } from './tap-guard.component';
 
 interface AlertActionsProps {
   phase: AlertStatus['phase'];
@@ -23,34 +20,21 @@ export function AlertActions({
   onArrive,
   onAlert,
 }: AlertActionsProps): ReactElement {
-  const [isInputBlocked, setIsInputBlocked] = useState(true);
-  const halfWidth = {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale,
-  };
-
-  useEffect(() => {
-    const timeoutId = setTimeout(
-      () => setIsInputBlocked(false),
-      INPUT_DELAY_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, []);
+  const isUndelivered = phase === 'undelivered';
 
   return (
-    <View style={styles.actions}>
-      {phase === 'undelivered' ? (
+    <TapGuard key={String(isUndelivered)} style={styles.actions}>
+      {isUndelivered ? (
         <>
           <SmsButton kind="alert" />
           <View style={styles.row}>
             <Button
               label="I'm safe"
               variant="secondary"
-              style={halfWidth}
+              style={styles.halfWidth}
               onPress={onResolve}
             />
-            <CallButton style={halfWidth} />
+            <CallButton style={styles.halfWidth} />
           </View>
         </>
       ) : (
@@ -60,7 +44,7 @@ export function AlertActions({
             <Button
               label="I've arrived"
               variant="secondary"
-              style={halfWidth}
+              style={styles.halfWidth}
               onPress={onArrive}
             />
             <Button
@@ -68,21 +52,19 @@ export function AlertActions({
               variant="dangerSecondary"
               icon="alert-circle"
               isLoading={phase === 'sending'}
-              style={halfWidth}
+              style={styles.halfWidth}
               onPress={onAlert}
             />
           </View>
         </>
       )}
       <EmergencyDisclaimer />
-      {isInputBlocked && (
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
-      )}
-    </View>
+    </TapGuard>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { gap: spacing.sm },
+  halfWidth: { flexGrow: 1, flexShrink: 1, minWidth: '42%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -1,111 +1,139 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
-import {
-  useEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Touchable } from '../../../../../shared/components';
 import {
   createThemedStyles,
   radii,
   shadows,
+  sizes,
   spacing,
 } from '../../../../../shared/theme';
 
 const HANDLE_HEIGHT = 24;
-
-export interface SheetLayout {
-  topInset: number;
-  collapsedHeight: number;
-  onCollapsedHeightChange(height: number): void;
-}
+const MIN_DRAG_DISTANCE = 10;
 
 interface ExpandableSheetProps {
-  layout: SheetLayout;
-  /** Always visible. Its height is the collapsed height. */
+  /** Always visible, above `children`. */
   summary: ReactNode;
   isExpanded: boolean;
   onExpandedChange(isExpanded: boolean): void;
+  onCollapsedHeightChange(height: number): void;
   children: ReactNode;
 }
 
-// Unlike the library's defaults, this handle and background are not focused by screen readers.
-function Handle(): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.handle}>
-      <View style={styles.indicator} />
-    </View>
-  );
-}
-
-function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, useStyles().background]} />;
-}
-
+/**
+ * Flex layout sizes this sheet, not snap points: `summary` and the space around
+ * it change together on an alert, and a stale snap point would hide that alert.
+ */
 export function ExpandableSheet({
-  layout,
   summary,
   isExpanded,
   onExpandedChange,
+  onCollapsedHeightChange,
   children,
 }: ExpandableSheetProps): ReactElement {
   const styles = useStyles();
-  const sheetRef = useRef<BottomSheet>(null);
-  const snapPoints = useMemo(
-    () => [Math.max(layout.collapsedHeight, HANDLE_HEIGHT)],
-    [layout.collapsedHeight],
-  );
+  const [detailsHeight, setDetailsHeight] = useState(0);
+  const [isFullHeight, setIsFullHeight] = useState(false);
+  const revealedHeight = useSharedValue(0);
+  const revealStyle = useAnimatedStyle(() => ({
+    height: revealedHeight.get(),
+  }));
 
   useEffect(() => {
-    if (isExpanded) {
-      sheetRef.current?.expand();
-    } else {
-      sheetRef.current?.collapse();
-    }
-  }, [isExpanded]);
+    revealedHeight.set(withTiming(isExpanded ? detailsHeight : 0));
+  }, [isExpanded, detailsHeight, revealedHeight]);
+
+  const dragGesture = Gesture.Pan()
+    .activeOffsetY([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
+    // At full height the content scrolls, so only the top edge drags.
+    .hitSlop(isFullHeight ? { top: 0, height: sizes.touchTarget } : 0)
+    .onChange(({ changeY }) => {
+      revealedHeight.set(
+        clamp(revealedHeight.get() - changeY, 0, detailsHeight),
+      );
+    })
+    .onEnd(({ translationY }) => {
+      const shouldExpand = translationY < 0;
+      revealedHeight.set(withTiming(shouldExpand ? detailsHeight : 0));
+      scheduleOnRN(onExpandedChange, shouldExpand);
+    });
 
   return (
-    <BottomSheet
-      ref={sheetRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      animateOnMount={false}
-      enableOverDrag={false}
-      topInset={layout.topInset}
-      snapPoints={snapPoints}
-      handleComponent={Handle}
-      backgroundComponent={Background}
-      onChange={index => onExpandedChange(index > 0)}
-    >
-      <BottomSheetScrollView>
-        <View
-          style={styles.section}
-          onLayout={event =>
-            layout.onCollapsedHeightChange(
-              event.nativeEvent.layout.height + HANDLE_HEIGHT,
-            )
-          }
-        >
-          {summary}
+    <>
+      <View
+        style={styles.spacer}
+        onLayout={event => setIsFullHeight(event.nativeEvent.layout.height < 1)}
+      />
+      <GestureDetector gesture={dragGesture}>
+        <View style={[styles.sheet, isFullHeight && styles.fullHeight]}>
+          <Touchable
+            aria-label="Journey details"
+            aria-expanded={isExpanded}
+            style={styles.handle}
+            onPress={() => onExpandedChange(!isExpanded)}
+          >
+            <View style={styles.indicator} />
+          </Touchable>
+          <ScrollView alwaysBounceVertical={false}>
+            <View
+              style={styles.section}
+              onLayout={event =>
+                onCollapsedHeightChange(
+                  event.nativeEvent.layout.height + HANDLE_HEIGHT,
+                )
+              }
+            >
+              {summary}
+            </View>
+            <Animated.View
+              aria-hidden={!isExpanded}
+              style={[styles.reveal, revealStyle]}
+            >
+              <View
+                style={[styles.section, styles.details]}
+                onLayout={event =>
+                  setDetailsHeight(event.nativeEvent.layout.height)
+                }
+              >
+                {children}
+              </View>
+            </Animated.View>
+          </ScrollView>
         </View>
-        <View style={styles.section}>{children}</View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+      </GestureDetector>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  spacer: { flex: 1, pointerEvents: 'none' },
+  sheet: {
+    flexShrink: 1,
+    paddingTop: HANDLE_HEIGHT,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderBottomWidth: 1,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  fullHeight: { borderColor: colors.border },
   handle: {
-    height: HANDLE_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
+    position: 'absolute',
+    top: 0,
+    zIndex: 1,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
   },
   indicator: {
     width: 40,
@@ -113,16 +141,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.controlBorder,
   },
-  background: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
-    pointerEvents: 'none',
-  },
   section: {
     gap: spacing.md,
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.sm,
   },
+  reveal: { overflow: 'hidden' },
+  details: { position: 'absolute', width: '100%' },
 }));

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { isVehicleMode } from '../../../../../core/domain';
 import { Banner, Button } from '../../../../../shared/components';
-import { spacing } from '../../../../../shared/theme';
+import { useIsNarrow } from '../../../../../shared/hooks/use-is-narrow.hook';
 import { useAppSelector } from '../../../../../store/hooks';
 import { RejectionBanner } from '../../../../sync/components/rejection-banner.component';
 import { SyncBanner } from '../../../../sync/components/sync-banner.component';
@@ -18,10 +17,7 @@ import {
 } from '../../../store/journey.selector';
 import { selectRoute } from '../../../store/progress.selector';
 import { AlertSummary } from './alert-summary.component';
-import {
-  ExpandableSheet,
-  type SheetLayout,
-} from './expandable-sheet.component';
+import { ExpandableSheet } from './expandable-sheet.component';
 import { RecipientSummary } from './recipient-summary.component';
 import { VehicleRow } from './vehicle-row.component';
 
@@ -31,7 +27,7 @@ const MAX_SUMMARY_ROW_COUNT = 3;
 interface JourneySheetProps {
   journey: JourneyDetails;
   alert: AlertStatus | null;
-  layout: SheetLayout;
+  onCollapsedHeightChange(height: number): void;
   onShareLink(): void;
 }
 
@@ -65,10 +61,11 @@ function ProgressSummary({
 export function JourneySheet({
   journey,
   alert,
-  layout,
+  onCollapsedHeightChange,
   onShareLink,
 }: JourneySheetProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
+  const isNarrow = useIsNarrow();
   const recipients = useAppSelector(selectRecipients);
   const vehicleRow = isVehicleMode(journey.mode) && (
     <VehicleRow journey={journey} />
@@ -76,12 +73,14 @@ export function JourneySheet({
   // While an alert is unsent, the statuses are those of an earlier message.
   const hasStatuses = !alert || alert.phase === 'sent';
   const hasRowsInSummary =
-    alert?.phase === 'sent' && recipients.length <= MAX_SUMMARY_ROW_COUNT;
+    alert?.phase === 'sent' &&
+    !isNarrow &&
+    recipients.length <= MAX_SUMMARY_ROW_COUNT;
   const hasToggle = hasStatuses && !hasRowsInSummary;
 
   return (
     <ExpandableSheet
-      layout={layout}
+      onCollapsedHeightChange={onCollapsedHeightChange}
       isExpanded={isExpanded}
       onExpandedChange={setIsExpanded}
       summary={
@@ -110,20 +109,16 @@ export function JourneySheet({
         </>
       }
     >
-      <View aria-hidden={hasToggle && !isExpanded} style={styles.details}>
-        {hasToggle && <RecipientRows recipients={recipients} />}
-        {alert && vehicleRow}
-        <PermissionBanners names={['backgroundLocation']} />
-        <Button
-          label="Share live link"
-          variant="secondary"
-          size="small"
-          icon="share-outline"
-          onPress={onShareLink}
-        />
-      </View>
+      {hasToggle && <RecipientRows recipients={recipients} />}
+      {alert && vehicleRow}
+      <PermissionBanners names={['backgroundLocation']} />
+      <Button
+        label="Share live link"
+        variant="secondary"
+        size="small"
+        icon="share-outline"
+        onPress={onShareLink}
+      />
     </ExpandableSheet>
   );
 }
-
-const styles = StyleSheet.create({ details: { gap: spacing.md } });

@@ -47,9 +47,10 @@ export function JourneyTopBar({
         isFloating
         icon="chevron-down"
         label="Back to Home"
+        style={styles.outline}
         onPress={navigation.goBack}
       />
-      <View style={styles.notices}>
+      <View style={[styles.notices, styles.outline]}>
         <View style={styles.sharing}>
           <SharingNotice />
         </View>
@@ -80,6 +81,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
+  outline: { borderWidth: 1, borderColor: colors.border },
   notices: {
     flexShrink: 1,
     overflow: 'hidden',
@@ -88,7 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: shadows.floating,
   },
   sharing: {
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.touchTarget - 2,
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,

@@ -5,6 +5,7 @@ import {
   Button,
   Card,
   EmptyState,
+  Illustration,
 } from '../../../../../shared/components';
 import { useAnnouncement } from '../../../../../shared/hooks/use-announcement.hook';
 import { CallButton } from '../../../components/call-button.component';
@@ -90,7 +91,9 @@ export function ArrivalDelivery({
     case 'sending':
       return (
         <>
-          <View style={styles.body} />
+          <View style={styles.body}>
+            <Illustration name="people" />
+          </View>
           <Button label="Telling your people…" isLoading onPress={onDone} />
         </>
       );

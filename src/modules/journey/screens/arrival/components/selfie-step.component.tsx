@@ -11,9 +11,12 @@ import {
   AppText,
   Banner,
   Button,
-  Illustration,
+  EmptyState,
 } from '../../../../../shared/components';
 import { useAdapters } from '../../../../../shared/context/adapters.context';
+import { useAppSelector } from '../../../../../store/hooks';
+import { selectActiveRecipients } from '../../../store/journey.selector';
+import { formatRecipientNames } from '../../../utils/recipient.util';
 import { styles } from '../arrival.style';
 import { useSelfie, type SelfieState } from '../use-selfie.hook';
 import { SelfieFrame } from './selfie-frame.component';
@@ -29,14 +32,14 @@ function Caption({ text }: { text: string }): ReactElement {
 }
 
 function SelfieOffer({ state }: { state: SelfieState }): ReactElement {
+  const names = formatRecipientNames(useAppSelector(selectActiveRecipients));
   return (
     <>
-      <View style={styles.body}>
-        <Illustration name="people" />
-        <Caption
-          text={`If you do nothing, we'll tell them within ${SELFIE_WAIT_MS / MINUTE_MS} minutes.`}
-        />
-      </View>
+      <EmptyState
+        illustration="people"
+        title={`Let ${names} know`}
+        message={`If you do nothing, we'll tell them within ${SELFIE_WAIT_MS / MINUTE_MS} minutes.`}
+      />
       <View style={styles.actions}>
         <Button
           label="Tell my people"

@@ -10,21 +10,10 @@ import { NoRouteBanner } from '../../../components/no-route-banner.component';
 import { PermissionBanners } from '../../../components/permission-banners.component';
 import type { NewJourneyViewModel } from '../new-journey.view-model';
 
-type JourneyWarningsProps = Pick<
-  NewJourneyViewModel,
-  'mode' | 'destination' | 'fixQuery' | 'routeQuery'
->;
-
-export function JourneyWarnings({
-  mode,
-  destination,
+export function DeviceWarnings({
   fixQuery,
-  routeQuery,
-}: JourneyWarningsProps): ReactElement {
-  const fix = fixQuery.data;
-  const batteryLevel = fix?.batteryLevel ?? 1;
-  const isAlreadyThere =
-    fix && destination && isAtDestination(fix, destination);
+}: Pick<NewJourneyViewModel, 'fixQuery'>): ReactElement {
+  const batteryLevel = fixQuery.data?.batteryLevel ?? 1;
 
   return (
     <>
@@ -36,7 +25,7 @@ export function JourneyWarnings({
           'notifications',
         ]}
       />
-      {fixQuery.isLoadingError && (
+      {fixQuery.isLoadingError && fixQuery.isEnabled && (
         <Banner
           tone="warning"
           icon="locate"
@@ -53,14 +42,37 @@ export function JourneyWarnings({
           message="If your phone switches off, we'll alert your people with your last location."
         />
       )}
-      {isAlreadyThere && (
-        <Banner
-          tone="warning"
-          icon="flag"
-          title="You're already there"
-          message="This journey would end by itself in about a minute."
-        />
-      )}
+    </>
+  );
+}
+
+type RouteWarningsProps = Pick<
+  NewJourneyViewModel,
+  'mode' | 'destination' | 'fixQuery' | 'routeQuery'
+>;
+
+export function RouteWarnings({
+  mode,
+  destination,
+  fixQuery,
+  routeQuery,
+}: RouteWarningsProps): ReactElement {
+  if (
+    fixQuery.data &&
+    destination &&
+    isAtDestination(fixQuery.data, destination)
+  ) {
+    return (
+      <Banner
+        tone="warning"
+        icon="flag"
+        title="You're already there"
+        message="This journey would end by itself in about a minute."
+      />
+    );
+  }
+  return (
+    <>
       {mode === 'transit' && (
         <Banner
           tone="warning"
@@ -69,9 +81,7 @@ export function JourneyWarnings({
           message={`After ${NO_SIGNAL_TIMEOUT_MS / MINUTE_MS} minutes without signal we alert your people. Transit routes and times are approximate.`}
         />
       )}
-      {!isAlreadyThere && routeQuery.data?.routeGeometry.length === 0 && (
-        <NoRouteBanner />
-      )}
+      {routeQuery.data?.routeGeometry.length === 0 && <NoRouteBanner />}
     </>
   );
 }
