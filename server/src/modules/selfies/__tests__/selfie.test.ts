@@ -1,13 +1,15 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { buildAppWithJourney } from '../../../../test/support/journey.factory.ts';
+import {
+  buildSelfieForm,
+  createImage,
+  JPEG,
+} from '../../../../test/support/selfie.factory.ts';
 import { buildPeerApp } from '../../../../test/support/test-app.ts';
 import { DAY_MS, MINUTE_MS } from '../../../domain/index.ts';
 
 const SIZE_LIMIT_BYTES = 2 * 1024 * 1024;
-const createImage = () =>
-  sharp({ create: { width: 40, height: 20, channels: 3, background: 'teal' } });
-const JPEG = await createImage().jpeg().toBuffer();
 const PNG = await createImage().png().toBuffer();
 
 async function buildAppAwaitingSelfie() {
@@ -16,13 +18,11 @@ async function buildAppAwaitingSelfie() {
   await journey.sendCommand('arrive', { awaitSelfie: true });
 
   function uploadSelfie(image = JPEG) {
-    const payload = new FormData();
-    payload.append(
-      'selfie',
-      new Blob([image], { type: 'image/jpeg' }),
-      'selfie.jpg',
+    return journey.user.sendRequest(
+      'PUT',
+      `${journey.url}/selfie`,
+      buildSelfieForm(image),
     );
-    return journey.user.sendRequest('PUT', `${journey.url}/selfie`, payload);
   }
 
   const getSelfiePath = async () =>
