@@ -38,7 +38,7 @@ export async function startSharedJourney(
     options.origin ?? (await devApi.getEnvironment()).startLocation;
   const { data: place } = await api.post<Place>(
     '/places/reverse',
-    movePosition(origin, 35, 900),
+    movePosition(origin, 28, 760),
   );
   const { data: journey } = await api.post<Journey>('/journeys', {
     mode: 'walk',

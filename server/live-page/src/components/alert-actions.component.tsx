@@ -4,19 +4,22 @@ import { getMapLinks } from '../status/map-links.ts';
 import { getTravellerName } from '../status/status.ts';
 import { Icon } from './icon.component.tsx';
 
+const MAX_BUTTON_NAME_LENGTH = 20;
+
 interface AlertActionsProps {
   journey: OpenShareState;
   phoneE164: string;
 }
 
 export function AlertActions({ journey, phoneE164 }: AlertActionsProps): VNode {
+  const name = getTravellerName(journey);
   return (
     <>
       <div class="actions">
         <a class="button is-danger" href={`tel:${phoneE164}`}>
           <Icon name="call" />
           <span>
-            Call {getTravellerName(journey)}{' '}
+            Call {name.length > MAX_BUTTON_NAME_LENGTH ? 'them' : name}{' '}
             <span class="phone-number">{phoneE164}</span>
           </span>
         </a>

@@ -15,10 +15,10 @@ export function CheckInCountdown({
       <p>
         <strong>
           {remainingMs > 0
-            ? `${Math.ceil(remainingMs / SECOND_MS)} s left to answer`
+            ? `They have ${Math.ceil(remainingMs / SECOND_MS)} s to answer`
             : 'Checking for an answer…'}
         </strong>{' '}
-        If they don't answer, we'll message their trusted people straight away.
+        If they don't, we'll message their trusted people straight away.
       </p>
       <ProgressBar
         label="Time left to answer"

@@ -22,11 +22,13 @@ export function DetailRow({
       <span class={`icon-circle tone-${tone}`}>
         <Icon name={icon} />
       </span>
-      <div class="row-text">
-        <p class="row-title">{title}</p>
-        <p class="row-caption">{caption}</p>
+      <div class="row-body">
+        <div class="row-text">
+          <p class="row-title">{title}</p>
+          <p class="row-caption">{caption}</p>
+        </div>
+        {accessory}
       </div>
-      {accessory}
     </li>
   );
 }

@@ -11,7 +11,7 @@ import { JourneyProgress } from './journey-progress.component.tsx';
 import { PositionAge, PositionRow } from './position-row.component.tsx';
 import { TravelRows } from './travel-rows.component.tsx';
 
-function Footnote({ journey }: { journey: OpenShareState }): VNode | null {
+function Footnote({ journey }: { journey: OpenShareState }): VNode {
   const { state, serverTime, timeZone } = journey;
   const name = getTravellerName(journey);
   const localTime = formatJourneyTime(serverTime, timeZone);
@@ -20,24 +20,27 @@ function Footnote({ journey }: { journey: OpenShareState }): VNode | null {
     state === 'checkInPending' && EMERGENCY_DISCLAIMER,
     localTime !== formatTime(serverTime) &&
       `Times are local to ${name}, where it's ${localTime}.`,
-  ].filter(Boolean);
-  return sentences.length > 0 ? (
-    <p class="footnote">{sentences.join(' ')}</p>
-  ) : null;
+  ];
+  return (
+    <div class="footnote">
+      {sentences.map(sentence => sentence && <p key={sentence}>{sentence}</p>)}
+    </div>
+  );
 }
 
 interface JourneyDetailsProps {
   journey: OpenShareState;
-  hasMap: boolean;
+  isMapMissing: boolean;
 }
 
 export function JourneyDetails({
   journey,
-  hasMap,
+  isMapMissing,
 }: JourneyDetailsProps): VNode {
   const { position, alert, pendingCheckIn } = journey;
   const isActive = journey.state === 'active';
-  const showsCoordinates = !isActive || !hasMap || isPositionStale(journey);
+  const showsCoordinates =
+    !isActive || isMapMissing || isPositionStale(journey);
 
   return (
     <>

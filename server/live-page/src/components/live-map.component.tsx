@@ -31,7 +31,7 @@ export function LiveMap({
   const [isFollowing, setIsFollowing] = useState(true);
   const styleUrl = styleUrls[useColorScheme()];
   const insets = useMapInsets(viewportRef);
-  const route = useRoute(sharePath, journey);
+  const { route, isLoading: isRouteLoading } = useRoute(sharePath, journey);
 
   // An alert or a check-in brings the camera back from wherever the viewer left it.
   useEffect(() => setIsFollowing(true), [journey.state]);
@@ -66,7 +66,7 @@ export function LiveMap({
   return (
     <>
       <div ref={containerRef} class="map-canvas" aria-busy="true" />
-      <div ref={viewportRef} class="map-viewport">
+      <div ref={viewportRef} class="map-viewport" aria-busy={isRouteLoading}>
         {!isFollowing && (
           <button
             type="button"

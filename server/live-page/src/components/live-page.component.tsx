@@ -23,13 +23,16 @@ export function LivePage({ sharePath }: { sharePath: string }): VNode {
   const journey = getOpenJourney(poll);
   const map = useMap(journey);
   const hasMapPanel = journey !== null || status.kind === 'loading';
+  const isMapMissing =
+    map.status === 'outsideRegion' || map.status === 'unavailable';
   useBrowserTab(describeTab(status, poll.hasPollFailed));
 
   return (
     <ClockOffsetContext.Provider value={poll.clockOffsetMs}>
       <div
-        class={`page ${hasMapPanel ? 'has-map' : 'is-centered'}`}
+        class={`page ${hasMapPanel ? 'has-map-panel' : 'is-centered'}`}
         data-status={status.kind}
+        data-map-missing={isMapMissing}
       >
         <header class="brand">
           <img src={logoUrl} alt="Waylight" />
@@ -42,10 +45,7 @@ export function LivePage({ sharePath }: { sharePath: string }): VNode {
             notices={journey ? listNotices(journey, poll.hasPollFailed) : []}
           />
           {journey && (
-            <JourneyDetails
-              journey={journey}
-              hasMap={map.status === 'ready' || map.status === 'loading'}
-            />
+            <JourneyDetails journey={journey} isMapMissing={isMapMissing} />
           )}
           {status.kind === 'loading' && (
             <div class="skeleton">

@@ -6,8 +6,8 @@ import { Icon } from './icon.component.tsx';
 
 const PLACEHOLDER_TEXTS = {
   loading: 'Loading the map…',
-  outsideRegion: 'We have no map of this area',
-  unavailable: "The map can't be shown here",
+  outsideRegion: 'No map of this area',
+  unavailable: "Can't show the map",
 };
 
 interface MapPanelProps {

@@ -2,6 +2,7 @@ import type { VNode } from 'preact';
 import type { JourneyMode } from '../../../src/domain/enums.ts';
 import { isolateName } from '../../../src/domain/format/text-direction.ts';
 import type { OpenShareState } from '../api/api.types.ts';
+import { formatDestination } from '../status/format.ts';
 import { DetailRow } from './detail-row.component.tsx';
 import type { IconName } from './icon.component.tsx';
 
@@ -13,45 +14,47 @@ const MODE_APPEARANCES: Record<JourneyMode, { label: string; icon: IconName }> =
     transit: { label: 'Public transport', icon: 'bus' },
   };
 
-function getModeCaption({
-  mode,
-  vehicle,
-  state,
-  destination,
-}: OpenShareState): string {
-  const parts = [
-    vehicle?.description && MODE_APPEARANCES[mode].label,
-    vehicle?.driverName && `Driver ${isolateName(vehicle.driverName)}`,
-  ].filter(Boolean);
-  if (parts.length === 0 && state === 'active' && destination.formatted) {
-    return `To ${isolateName(destination.formatted)}`;
-  }
-  return parts.join(' · ');
+interface VehicleRowProps {
+  mode: JourneyMode;
+  vehicle: NonNullable<OpenShareState['vehicle']>;
 }
 
-/** The mode and vehicle, and the destination in the states whose heading does not name it. */
+function VehicleRow({ mode, vehicle }: VehicleRowProps): VNode {
+  const { label, icon } = MODE_APPEARANCES[mode];
+  const { plate, description, driverName } = vehicle;
+  const captionParts = [
+    description && label,
+    driverName && `Driver ${isolateName(driverName)}`,
+  ];
+  return (
+    <DetailRow
+      icon={icon}
+      title={<bdi>{description || label}</bdi>}
+      caption={captionParts.filter(Boolean).join(' · ')}
+      accessory={
+        plate && (
+          <p class="plate">
+            <span class="visually-hidden">Number plate </span>
+            <bdi>{plate}</bdi>
+          </p>
+        )
+      }
+    />
+  );
+}
+
 export function TravelRows({ journey }: { journey: OpenShareState }): VNode {
-  const { vehicle, destination } = journey;
-  const { label, icon } = MODE_APPEARANCES[journey.mode];
+  const { state, mode, vehicle, destination } = journey;
+  const { label, icon } = MODE_APPEARANCES[mode];
+  // On the way, the heading names the destination and the vehicle row the mode.
+  const showsDestination = !vehicle || state !== 'active';
   return (
     <>
-      <DetailRow
-        icon={icon}
-        title={<bdi>{vehicle?.description || label}</bdi>}
-        caption={getModeCaption(journey)}
-        accessory={
-          vehicle?.plate && (
-            <p class="plate">
-              <span class="visually-hidden">Number plate </span>
-              <bdi>{vehicle.plate}</bdi>
-            </p>
-          )
-        }
-      />
-      {journey.state !== 'active' && (
+      {vehicle && <VehicleRow mode={mode} vehicle={vehicle} />}
+      {showsDestination && (
         <DetailRow
-          icon="flag"
-          title={`To ${isolateName(destination.label)}`}
+          icon={vehicle ? 'flag' : icon}
+          title={`${label} ${formatDestination(destination.label)}`}
           caption={<bdi>{destination.formatted}</bdi>}
         />
       )}

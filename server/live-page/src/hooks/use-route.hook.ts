@@ -17,11 +17,12 @@ async function fetchRoute(url: string): Promise<PreparedRoute | null> {
   );
 }
 
-/** Null until the route has loaded, and for a journey without one. */
+/** `route` is null until it has loaded, and for a journey without one. */
 export function useRoute(
   sharePath: string,
   journey: OpenShareState,
-): PreparedRoute | null {
+): { route: PreparedRoute | null; isLoading: boolean } {
   const url = `${sharePath}/routes/${journey.routeVersion}`;
-  return useResource(url, fetchRoute, journey).value ?? null;
+  const { value, hasFailed } = useResource(url, fetchRoute, journey);
+  return { route: value ?? null, isLoading: value === undefined && !hasFailed };
 }

@@ -33,8 +33,8 @@
   width: max(44px, var(--accuracy-diameter));
   aspect-ratio: 1;
   border-radius: 50%;
-  background: rgb(var(--accuracy-color) / 20%);
-  box-shadow: inset 0 0 0 1px rgb(var(--accuracy-color) / 30%);
+  background: rgb(var(--accuracy-color) / 24%);
+  box-shadow: inset 0 0 0 1px rgb(var(--accuracy-color) / 40%);
   transform: translate(-50%, -50%);
   pointer-events: none;
 }

@@ -1,3 +1,4 @@
+import { isolateName } from '../../../src/domain/format/text-direction.ts';
 import { formatDuration, formatTime } from '../../../src/domain/format/time.ts';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time.ts';
 
@@ -23,4 +24,9 @@ export function formatJourneyTime(timestamp: string, timeZone: string): string {
     // A browser throws on a zone that is newer than its data, such as Europe/Kyiv.
     return formatTime(timestamp);
   }
+}
+
+/** "to Covent Garden", or "home" for the label "Home". */
+export function formatDestination(label: string): string {
+  return label.toLowerCase() === 'home' ? 'home' : `to ${isolateName(label)}`;
 }

@@ -1,3 +1,4 @@
+import { NO_SIGNAL_TIMEOUT_MS } from '../../../src/domain/thresholds.ts';
 import { MINUTE_MS } from '../../../src/domain/time.ts';
 import type { OpenShareState } from '../api/api.types.ts';
 import { formatJourneyTime } from './format.ts';
@@ -45,7 +46,7 @@ function describePositionProblem(journey: OpenShareState): Notice | null {
     title: `No new location since ${formatJourneyTime(position.recordedAt, timeZone)}`,
     text: alert
       ? `${name} may have moved since then.`
-      : `${name}'s phone may be indoors, underground or out of signal.`,
+      : `${name}'s phone may be out of signal. After ${NO_SIGNAL_TIMEOUT_MS / MINUTE_MS} minutes we'll message their trusted people.`,
   };
 }
 

@@ -7,7 +7,7 @@ import {
 import { MINUTE_MS } from '../../../src/domain/time.ts';
 import type { OpenShareState, ShareState } from '../api/api.types.ts';
 import type { PollResult } from '../api/share-state-poller.ts';
-import { formatJourneyTime } from './format.ts';
+import { formatDestination, formatJourneyTime } from './format.ts';
 
 export type Tone = 'primary' | 'success' | 'warning' | 'danger' | 'neutral';
 
@@ -26,7 +26,7 @@ export interface TabStatus {
   tone: Tone;
 }
 
-/** Safe to put in a sentence. */
+/** Never empty, and isolated when it is right-to-left. */
 export function getTravellerName({
   travellerName,
 }: Pick<OpenShareState, 'travellerName'>): string {
@@ -95,7 +95,7 @@ function describeOpenJourney(journey: OpenShareState): Status {
     kind: 'active',
     tone: 'primary',
     label: 'On the way',
-    heading: `${name} is heading to ${isolateName(destination.label)}`,
+    heading: `${name} is heading ${formatDestination(destination.label)}`,
   };
 }
 
@@ -103,7 +103,7 @@ function describeArrival(
   arrival: Extract<ShareState, { state: 'arrived' }>,
 ): Status {
   const name = getTravellerName(arrival);
-  const destination = isolateName(arrival.destinationLabel);
+  const { destinationLabel } = arrival;
   return {
     kind: 'arrived',
     tone: 'success',
@@ -111,8 +111,8 @@ function describeArrival(
     time: formatJourneyTime(arrival.arrivedAt, arrival.timeZone),
     // An automatic arrival proves only where the phone is.
     heading: arrival.isAutomatic
-      ? `${name}'s phone reached ${destination}`
-      : `${name} made it to ${destination}`,
+      ? `${name}'s phone reached ${isolateName(destinationLabel)}`
+      : `${name} made it ${formatDestination(destinationLabel)}`,
     detail: 'Location sharing has stopped. Thank you for looking out for them.',
   };
 }

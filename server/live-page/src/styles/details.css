@@ -88,6 +88,10 @@
   }
 }
 
+.footnote:empty {
+  display: none;
+}
+
 .actions {
   display: flex;
   flex-wrap: wrap;
@@ -117,9 +121,8 @@
 
 .row {
   display: flex;
-  flex-wrap: wrap;
   align-items: center;
-  gap: 8px 12px;
+  gap: 12px;
   padding: 12px 14px;
 
   & + & {
@@ -129,6 +132,18 @@
   .icon-button {
     margin: -1px -8px;
   }
+}
+
+.row-body {
+  display: flex;
+  flex: 1;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px 12px;
+}
+
+.row-caption time {
+  white-space: nowrap;
 }
 
 .row-text {

@@ -21,9 +21,9 @@
 }
 
 /* On a phone the map takes the height that the sheet leaves, and the page scrolls. */
-.page.has-map {
+.page.has-map-panel {
   grid-template-areas: 'map' 'sheet';
-  grid-template-rows: minmax(max(200px, 34vh), 1fr) auto;
+  grid-template-rows: minmax(max(200px, 8.5rem, 34vh), 1fr) auto;
 
   .brand {
     grid-area: map;
@@ -59,43 +59,58 @@
   inset: 40px 0 var(--sheet-radius);
 }
 
-/* On a wide screen the map fills the window, and the sheet floats on its left. */
 @media (min-width: 45em) {
-  .page.has-map {
+  .page.has-map-panel {
     --gutter: 24px;
     --sheet-width: min(26rem, 50vw);
-    grid-template-areas: 'brand' 'sheet';
     grid-template-columns: var(--sheet-width);
-    grid-template-rows: auto auto;
-    align-content: start;
-    gap: 12px;
     padding: var(--gutter);
-
-    .brand {
-      grid-area: brand;
-      margin: 0;
-    }
 
     .sheet {
       border-radius: var(--sheet-radius);
     }
   }
 
-  .map-panel {
-    position: fixed;
-    inset: 0;
-    margin: 0;
+  /* The map fills the window, and the sheet floats on its left. */
+  .page.has-map-panel[data-map-missing='false'] {
+    grid-template-areas: 'brand' 'sheet';
+    grid-template-rows: auto auto;
+    align-content: start;
+    gap: 12px;
+
+    .brand {
+      grid-area: brand;
+      margin: 0;
+    }
+
+    .map-panel {
+      position: fixed;
+      inset: 0;
+      margin: 0;
+    }
+
+    .map-viewport {
+      inset: 0 0 0 calc(var(--sheet-width) + var(--gutter));
+    }
   }
 
-  .map-viewport {
-    inset: 0 0 0 calc(var(--sheet-width) + var(--gutter));
+  /* With no map to fill the window, the phone layout is centred as a card. */
+  .page.has-map-panel[data-map-missing='true'] {
+    grid-template-rows: 15rem auto;
+    place-content: center;
+
+    .map-panel {
+      border-radius: var(--sheet-radius) var(--sheet-radius) 0 0;
+      box-shadow: var(--shadow);
+    }
   }
 }
 
 .page.is-centered {
   grid-template-rows: auto 1fr;
   place-items: center;
-  padding: 32px 0 96px;
+  gap: 32px;
+  padding: 32px 0 10vh;
   text-align: center;
 
   .sheet {
@@ -111,6 +126,7 @@
 
   .status {
     justify-items: center;
+    gap: 10px;
     padding-top: 28px;
   }
 

@@ -16,8 +16,15 @@
   }
 }
 
+[data-status='loading'] .status h1 {
+  color: var(--text-muted);
+  font-size: 0.9375rem;
+  font-weight: 500;
+}
+
 .status-detail {
   color: var(--text-secondary);
+  text-wrap: pretty;
 }
 
 .badge {

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { formatTime } from '../../../../src/domain/format/time.ts';
 import { SERVER_TIME } from '../../__tests__/share-state.factory.ts';
-import { formatAge, formatJourneyTime } from '../format.ts';
+import { formatAge, formatDestination, formatJourneyTime } from '../format.ts';
 
 it.each([
   [-30_000, 'just now'],
@@ -19,4 +19,11 @@ it("uses the viewer's time zone when the browser does not know the journey's", (
   expect(formatJourneyTime(SERVER_TIME, 'Europe/Unknown')).toBe(
     formatTime(SERVER_TIME),
   );
+});
+
+it.each([
+  ['Covent Garden', 'to Covent Garden'],
+  ['Home', 'home'],
+])('formats the destination "%s" as "%s"', (label, expected) => {
+  expect(formatDestination(label)).toBe(expected);
 });
