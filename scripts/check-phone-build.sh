@@ -23,7 +23,8 @@ for platform in android ios; do
   bundle=$output_directory/$platform.bundle
   # Gradle and Xcode also leave minification to Hermes.
   npx react-native bundle --platform "$platform" --entry-file index.js --dev false --minify false \
-    --bundle-output "$bundle" --sourcemap-output "$bundle.map" >/dev/null
+    --bundle-output "$bundle" --sourcemap-output "$bundle.map" \
+    --assets-dest "$output_directory/$platform-assets" >/dev/null
   "$hermesc" -O -w -emit-binary -out "$bundle.hbc" "$bundle"
   node scripts/inspect-phone-build.js "$output_directory" "$platform"
 done

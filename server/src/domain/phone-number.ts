@@ -5,7 +5,7 @@ import { normalizeText } from './text.ts';
 const ERROR_MESSAGES = {
   empty: 'Enter a phone number.',
   invalidCharacters:
-    'Use digits only, with the country code first, like +44 7700 900123.',
+    'Use digits only, with the country code first, like +44 7700 900456.',
   missingCountryCode: 'Start with the country code, like +44 or +1.',
   unknownCountryCode:
     "That country code doesn't exist. Check the first digits.",
@@ -21,7 +21,7 @@ export type PhoneNumberResult =
       phoneE164: string;
       /** ISO 3166-1 alpha-2 code, or null when the number has no single country. */
       country: string | null;
-      /** Grouped for display: `+44 7700 900123`. */
+      /** Grouped for display: `+44 7700 900456`. */
       formatted: string;
     }
   | { isValid: false; cause: PhoneNumberErrorCause; message: string };

@@ -48,6 +48,9 @@ function startHeadlessProcess({ adapters, server }: TestApp) {
   const createClient = axios.create;
   axios.create = (config: object) =>
     createClient({ ...config, adapter: server.connection.httpAdapter });
+  Object.assign(globalThis, {
+    WebSocket: jest.fn(server.connection.openSocket),
+  });
   require('../../../../index');
 
   async function emitLocation(delayMs = SAMPLING_INTERVAL_MS) {
