@@ -19,6 +19,8 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: {
       executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium'),
+      // Without a GPU, software compositing is faster. Phones do not hint fonts.
+      args: ['--disable-gpu-compositing', '--font-render-hinting=none'],
     },
   },
   projects: [
@@ -26,7 +28,8 @@ export default defineConfig({
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
-      use: { deviceScaleFactor: 2 },
+      timeout: 600_000,
+      use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
     },
   ],
 });
