@@ -57,5 +57,3 @@ export async function createTemporaryDatabase(
     },
   };
 }
-
-export { withDatabase };

@@ -1,7 +1,8 @@
 import { Cli } from 'kysely-codegen';
+import { withDatabase } from '../src/database/connection.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
 import { COLUMN_TYPES, TYPE_IMPORTS } from './column-types.ts';
-import { createTemporaryDatabase, withDatabase } from './database-admin.ts';
+import { createTemporaryDatabase } from './database-admin.ts';
 
 const { url, drop } = await createTemporaryDatabase();
 try {

@@ -1,4 +1,9 @@
-import { parseName, parsePhoneNumber } from '../domain/index.ts';
+import {
+  normalizeText,
+  parseName,
+  parsePhoneNumber,
+  type Place,
+} from '../domain/index.ts';
 import { ApiError } from '../errors.ts';
 
 export function requirePhoneE164(phoneNumber: string): string {
@@ -15,4 +20,18 @@ export function requireName(name: string): string {
     throw new ApiError('invalidName', result.message);
   }
   return result.name;
+}
+
+/** Keeps only the declared fields: validation ignores the others, and a place is stored whole. */
+export function requirePlace({ label, formatted, lat, lng }: Place): Place {
+  const place = {
+    label: normalizeText(label),
+    formatted: normalizeText(formatted),
+    lat,
+    lng,
+  };
+  if (!place.label) {
+    throw new ApiError('invalidRequest', 'That place needs a name.');
+  }
+  return place;
 }

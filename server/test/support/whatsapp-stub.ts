@@ -112,11 +112,15 @@ export function startWhatsAppStub() {
   });
 }
 
-/** Builds the signed webhook request for `value`, which holds `statuses` or `messages`. */
-export function buildWhatsAppWebhook(
-  value: object,
+export function signWhatsAppBody(
+  body: string | Buffer,
   appSecret = WHATSAPP_APP_SECRET,
 ) {
+  return `sha256=${createHmac('sha256', appSecret).update(body).digest('hex')}`;
+}
+
+/** Builds the signed webhook request for `value`, which holds `statuses` or `messages`. */
+export function buildWhatsAppWebhook(value: object, appSecret?: string) {
   const change = {
     field: 'messages',
     value: {
@@ -130,13 +134,12 @@ export function buildWhatsAppWebhook(
     null,
     1,
   );
-  const signature = `sha256=${createHmac('sha256', appSecret).update(body).digest('hex')}`;
   return {
     method: 'POST' as const,
     url: '/webhooks/whatsapp',
     headers: {
       'content-type': 'application/json',
-      'x-hub-signature-256': signature,
+      'x-hub-signature-256': signWhatsAppBody(body, appSecret),
     },
     body,
   };

@@ -1,5 +1,5 @@
 import type { ServerContext } from '../../context.ts';
-import { requireName } from '../../schemas/user-input.ts';
+import { requireName, requirePlace } from '../../schemas/user-input.ts';
 import { deleteSignInCode } from '../auth/sign-in-code.repository.ts';
 import { prepareAccountDeletion } from '../journeys/history/deletion.service.ts';
 import { deleteUseCounts } from '../rate-limits/rate-limit.repository.ts';
@@ -17,7 +17,7 @@ function applyUpdate(user: User, update: UserUpdate, now: Date): User {
     update;
   return {
     ...user,
-    homePlace,
+    homePlace: homePlace && requirePlace(homePlace),
     selfieDefault,
     displayName:
       update.displayName === undefined

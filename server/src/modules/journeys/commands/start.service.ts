@@ -5,11 +5,10 @@ import {
   getOverdueAtMs,
   getProgress,
   INITIAL_SAFETY_STATE,
-  normalizeText,
-  type Place,
   type PlannedRoute,
 } from '../../../domain/index.ts';
 import { ApiError } from '../../../errors.ts';
+import { requirePlace } from '../../../schemas/user-input.ts';
 import { generateToken } from '../../../tokens.ts';
 import { consumeRateLimit } from '../../rate-limits/rate-limit.service.ts';
 import { listTrustedPeople } from '../../trusted-people/trusted-person.repository.ts';
@@ -45,19 +44,6 @@ function normalizeTimeZone(timeZone: string): string {
       'timeZone must be an IANA time zone, such as Europe/London.',
     );
   }
-}
-
-function normalizeDestination({ label, formatted, lat, lng }: Place): Place {
-  const destination = {
-    label: normalizeText(label),
-    formatted: normalizeText(formatted),
-    lat,
-    lng,
-  };
-  if (!destination.label) {
-    throw new ApiError('invalidRequest', 'The destination needs a name.');
-  }
-  return destination;
 }
 
 /** Returns the selected people who have not opted out. */
@@ -123,7 +109,7 @@ export async function startJourney(
   const request = {
     ...input,
     timeZone: normalizeTimeZone(input.timeZone),
-    destination: normalizeDestination(input.destination),
+    destination: requirePlace(input.destination),
   };
   const route = await planRouteOrEstimate(context, request);
 
