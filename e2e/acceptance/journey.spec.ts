@@ -52,6 +52,25 @@ test('Vehicle details', async ({ page, context, phone, account, inbox }) => {
   await expect(livePage.getByText('4821 KLM')).toBeVisible();
 });
 
+test('Dragging the sheet up reveals the share button', async ({
+  page,
+  phone,
+  account,
+}) => {
+  await account.addTrustedPerson();
+  await phone.launch(account, { hasMap: false });
+  await startJourney(page);
+
+  await page.getByRole('progressbar', { name: 'Journey progress' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 400, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(
+    page.getByRole('button', { name: 'Share live link' }),
+  ).toBeInViewport({ ratio: 1 });
+});
+
 test('Delete a journey', async ({ page, context, phone, account, inbox }) => {
   const person = await account.addTrustedPerson();
   await phone.launch(account, { hasMap: false });

@@ -44,7 +44,7 @@ export function JourneyHistory({
       <Card isPadded>
         <EmptyState
           isCompact
-          illustration="journey"
+          illustration="location"
           title="No journeys yet"
           message="Once you finish one, it appears here. Only you can see this list."
         />

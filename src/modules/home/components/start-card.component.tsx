@@ -12,12 +12,14 @@ interface StartCardProps {
   homePlace: Place | null;
   people: TrustedPerson[] | undefined;
   onStart(destination?: Place): void;
+  onSetHome(): void;
 }
 
 export function StartCard({
   homePlace,
   people = [],
   onStart,
+  onSetHome,
 }: StartCardProps): ReactElement {
   const isNarrow = useIsNarrow();
 
@@ -43,15 +45,13 @@ export function StartCard({
             style={styles.startButton}
             onPress={onStart}
           />
-          {homePlace && (
-            <Button
-              label="Go home"
-              variant="secondary"
-              icon="home-outline"
-              style={styles.homeButton}
-              onPress={() => onStart(homePlace)}
-            />
-          )}
+          <Button
+            label={homePlace ? 'Go home' : 'Set home'}
+            variant="secondary"
+            icon="home-outline"
+            style={styles.homeButton}
+            onPress={homePlace ? () => onStart(homePlace) : onSetHome}
+          />
         </View>
       </View>
     </Card>

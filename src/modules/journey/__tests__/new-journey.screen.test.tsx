@@ -90,6 +90,16 @@ describe('destination', () => {
   });
 });
 
+it('asks before discarding typed vehicle details', async () => {
+  await pressButton('Go home');
+  await pressControl('radio', 'Taxi');
+  await enterText('Plate', '4821 KLM');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 describe('recipients', () => {
   it.each([
     ['the list is empty', []],

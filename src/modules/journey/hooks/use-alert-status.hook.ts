@@ -8,7 +8,6 @@ import {
 import type { IconName } from '../../../shared/components';
 import { useAppSelector } from '../../../store/hooks';
 import { selectAlert } from '../store/delivery.selector';
-import { selectHasEveryRecipientFailed } from '../store/journey.selector';
 import { selectPosition } from '../store/progress.selector';
 
 export interface AlertStatus {
@@ -19,7 +18,7 @@ export interface AlertStatus {
   detail: string;
 }
 
-const UNCONFIRMED_STATUSES = {
+const UNSENT_STATUSES = {
   sending: {
     phase: 'sending',
     icon: 'radio',
@@ -36,6 +35,12 @@ const UNCONFIRMED_STATUSES = {
     phase: 'undelivered',
     icon: 'warning',
     title: 'Your alert was not sent',
+    detail: 'Contact your people directly',
+  },
+  failed: {
+    phase: 'undelivered',
+    icon: 'warning',
+    title: 'Your alert reached nobody',
     detail: 'Contact your people directly',
   },
 } satisfies Record<string, AlertStatus>;
@@ -59,7 +64,6 @@ function describeSentAlert(
 /** Null without an alert. */
 export function useAlertStatus(): AlertStatus | null {
   const alert = useAppSelector(selectAlert);
-  const hasEveryRecipientFailed = useAppSelector(selectHasEveryRecipientFailed);
   const hasExactPosition = useAppSelector(
     state =>
       alert !== null &&
@@ -70,14 +74,9 @@ export function useAlertStatus(): AlertStatus | null {
     return null;
   }
   if (alert.delivery !== 'sent') {
-    return UNCONFIRMED_STATUSES[alert.delivery];
+    return UNSENT_STATUSES[alert.delivery];
   }
-  if (hasEveryRecipientFailed) {
-    return {
-      ...UNCONFIRMED_STATUSES.rejected,
-      title: 'Your alert reached nobody',
-    };
-  }
+
   return {
     phase: 'sent',
     icon: 'megaphone',

@@ -19,6 +19,6 @@ export function normalizeVehicle({
   };
 }
 
-export function hasVehicleDetails(vehicle: Vehicle | null): vehicle is Vehicle {
-  return vehicle !== null && Object.values(vehicle).some(Boolean);
+export function hasVehicleDetails(vehicle: Vehicle): boolean {
+  return Object.values(vehicle).some(Boolean);
 }

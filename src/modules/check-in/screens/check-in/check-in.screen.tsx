@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { AppText, Banner, Button } from '../../../../shared/components';
+import { AppText, Badge, Button } from '../../../../shared/components';
 import { useAnnouncement } from '../../../../shared/hooks/use-announcement.hook';
 import { CheckInLayout } from '../../components/check-in-layout.component';
 import { CountdownRing } from '../../components/countdown-ring.component';
 import type { RingingCheckIn } from '../../store/check-in.selector';
+import { styles } from './check-in.style';
 import { useCheckInViewModel } from './check-in.view-model';
 
 const QUESTION = 'Are you OK?';
@@ -57,7 +58,7 @@ export function CheckInScreen({
       <AppText role="heading" variant="hero" align="center">
         {QUESTION}
       </AppText>
-      <View>
+      <View style={styles.explanation}>
         <AppText variant="headline" align="center">
           {reasonText}
         </AppText>
@@ -69,12 +70,9 @@ export function CheckInScreen({
         </AppText>
       </View>
       {isOffline && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline"
-          title="You're offline"
-          message="Answer anyway. We'll send it as soon as we can."
-        />
+        <View style={styles.notice}>
+          <Badge label="You're offline · answer anyway" tone="warning" />
+        </View>
       )}
     </CheckInLayout>
   );

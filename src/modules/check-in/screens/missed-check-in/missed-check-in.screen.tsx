@@ -1,23 +1,34 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../../app/services.context';
-import { AppText, Button, IconCircle } from '../../../../shared/components';
+import {
+  AppText,
+  Badge,
+  Button,
+  IconCircle,
+} from '../../../../shared/components';
+import { useIsNarrow } from '../../../../shared/hooks/use-is-narrow.hook';
 import { spacing } from '../../../../shared/theme';
 import { useAppSelector } from '../../../../store/hooks';
 import { CallButton } from '../../../journey/components/call-button.component';
 import { SmsButton } from '../../../journey/components/sms-button.component';
 import { useAlertStatus } from '../../../journey/hooks/use-alert-status.hook';
 import { selectActiveRecipients } from '../../../journey/store/journey.selector';
-import { formatRecipientNames } from '../../../journey/utils/recipient.util';
+import {
+  formatRecipientNames,
+  summarizeDelivery,
+} from '../../../journey/utils/recipient.util';
 import { CheckInLayout } from '../../components/check-in-layout.component';
 
 export function MissedCheckInScreen(): ReactElement | null {
   const { journey, checkIn } = useServices();
   const alert = useAlertStatus();
-  const names = formatRecipientNames(useAppSelector(selectActiveRecipients));
+  const recipients = useAppSelector(selectActiveRecipients);
+  const isNarrow = useIsNarrow();
   if (!alert) {
     return null;
   }
+  const delivery = summarizeDelivery(recipients);
   const isUndelivered = alert.phase === 'undelivered';
 
   return (
@@ -34,26 +45,34 @@ export function MissedCheckInScreen(): ReactElement | null {
           <Button
             label="Keep the alert on"
             variant="secondary"
+            size="large"
             onPress={checkIn.dismissMissedCheckIn}
           />
         </>
       }
     >
-      <View style={styles.icon}>
-        <IconCircle
-          icon={alert.icon}
-          tone={isUndelivered ? 'warning' : 'alert'}
-          size={88}
-        />
-      </View>
+      {!(isNarrow && isUndelivered) && (
+        <View style={styles.centred}>
+          <IconCircle
+            icon={alert.icon}
+            tone={isUndelivered ? 'warning' : 'alert'}
+            size={88}
+          />
+        </View>
+      )}
       <AppText role="heading" variant="display" align="center">
         {alert.title}
       </AppText>
       <AppText color="textSecondary" align="center">
         {alert.phase === 'sent'
-          ? `You didn't answer, so we sent your location to ${names}.`
+          ? `You didn't answer, so we sent your location to ${formatRecipientNames(recipients)}.`
           : `You didn't answer the check-in. ${alert.detail}.`}
       </AppText>
+      {alert.phase === 'sent' && (
+        <View style={styles.centred}>
+          <Badge label={delivery.text} tone={delivery.tone} />
+        </View>
+      )}
       {isUndelivered && (
         <View style={styles.contactActions}>
           <SmsButton kind="alert" />
@@ -65,6 +84,6 @@ export function MissedCheckInScreen(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  icon: { alignSelf: 'center', paddingBottom: spacing.sm },
+  centred: { alignSelf: 'center', paddingBottom: spacing.sm },
   contactActions: { gap: spacing.sm, paddingTop: spacing.md },
 });

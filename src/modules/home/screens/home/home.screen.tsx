@@ -37,6 +37,7 @@ export function HomeScreen(): ReactElement {
           homePlace={viewModel.homePlace}
           people={viewModel.activePeople}
           onStart={viewModel.planJourney}
+          onSetHome={viewModel.editHomePlace}
         />
       )}
       <Section label="Recent journeys">

@@ -22,6 +22,7 @@ interface HomeViewModel {
   activePeople: TrustedPerson[] | undefined;
   openJourney: JourneyDetails | null;
   planJourney(destination?: Place): void;
+  editHomePlace(): void;
   showCurrentJourney(): void;
   showJourneyDetail(journeyId: string): void;
 }
@@ -53,6 +54,7 @@ export function useHomeViewModel(): HomeViewModel {
     openJourney,
     planJourney: destination =>
       navigation.navigate('NewJourney', { destination }),
+    editHomePlace: () => navigation.navigate('HomePlace'),
     showCurrentJourney: () => navigation.navigate('CurrentJourney'),
     showJourneyDetail: journeyId =>
       navigation.navigate('JourneyDetail', { journeyId }),

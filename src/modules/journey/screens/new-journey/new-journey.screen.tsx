@@ -6,6 +6,7 @@ import {
   Card,
   ChoiceGroup,
   EmptyState,
+  FormExitGuard,
   Screen,
   Section,
 } from '../../../../shared/components';
@@ -88,6 +89,7 @@ export function NewJourneyScreen(): ReactElement {
           <RecipientPicker {...selection} />
         </Section>
       )}
+      <FormExitGuard isDirty={viewModel.hasUnsavedVehicle} isSaved={false} />
     </Screen>
   );
 }

@@ -3,10 +3,9 @@ import {
   useRoute,
   type RouteProp,
 } from '@react-navigation/native';
-import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useServices } from '../../../../app/services.context';
 import type { Vehicle } from '../../../../core/api/api.types';
 import {
   isVehicleMode,
@@ -22,13 +21,13 @@ import type {
 import { useHardwareBack } from '../../../../shared/hooks/use-hardware-back.hook';
 import { useAppSelector } from '../../../../store/hooks';
 import { useCurrentFix } from '../../../places/hooks/use-current-fix.hook';
-import { pickCoordinates } from '../../../places/utils/place.util';
 import { selectIsJourneyOpen } from '../../store/journey.selector';
 import {
   EMPTY_VEHICLE,
   hasVehicleDetails,
   normalizeVehicle,
 } from '../../utils/vehicle.util';
+import { useJourneyStart } from './use-journey-start.hook';
 import {
   useRecipientSelection,
   type RecipientSelection,
@@ -42,6 +41,7 @@ export interface NewJourneyViewModel {
   routeQuery: UseQueryResult<PlannedRoute>;
   selection: RecipientSelection;
   vehicleForm: UseFormReturn<Vehicle>;
+  hasUnsavedVehicle: boolean;
   isSearching: boolean;
   /** Why Start is disabled, in the traveller's words. Null when it is enabled. */
   startHint: string | null;
@@ -78,7 +78,6 @@ function getStartHint(
 export function useNewJourneyViewModel(): NewJourneyViewModel {
   const navigation = useNavigation<RootNavigation>();
   const { params } = useRoute<RouteProp<RootStackParamList, 'NewJourney'>>();
-  const { journey, adapters } = useServices();
   const isJourneyOpen = useAppSelector(selectIsJourneyOpen);
   const [destination, setDestination] = useState(params?.destination);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -91,29 +90,7 @@ export function useNewJourneyViewModel(): NewJourneyViewModel {
     mode: 'onChange',
   });
 
-  const start = useMutation({
-    async mutationFn(vehicle: Vehicle) {
-      // The traveller may have moved while the form was open. A failed read keeps the last fix.
-      const { data: fix } = fixQuery.isStale
-        ? await fixQuery.refetch()
-        : fixQuery;
-      if (!fix || !destination) {
-        throw new Error('startJourney requires a fix and a destination');
-      }
-      await journey.startJourney({
-        mode,
-        origin: pickCoordinates(fix),
-        destination,
-        trustedPersonIds: selection.selectedIds,
-        vehicle:
-          isVehicleMode(mode) && hasVehicleDetails(vehicle)
-            ? vehicle
-            : undefined,
-      });
-    },
-    onSettled: (_, error) =>
-      adapters.haptics.playFeedback(error ? 'error' : 'success'),
-  });
+  const start = useJourneyStart(fixQuery);
 
   // Also true when the reply to Start was lost and the app finds the journey afterwards.
   useEffect(() => {
@@ -130,6 +107,8 @@ export function useNewJourneyViewModel(): NewJourneyViewModel {
     routeQuery,
     selection,
     vehicleForm,
+    hasUnsavedVehicle:
+      vehicleForm.formState.isDirty && isVehicleMode(mode) && !isJourneyOpen,
     isSearching: isSearchOpen || (!destination && !selection.hasNoActivePeople),
     startHint: getStartHint(selection, destination, fixQuery),
     isStarting: start.isPending,
@@ -144,9 +123,20 @@ export function useNewJourneyViewModel(): NewJourneyViewModel {
       setIsSearchOpen(false);
     },
     addPerson: () => navigation.navigate('TrustedPersonForm'),
-    startJourney: vehicleForm.handleSubmit(vehicle =>
-      start.mutate(normalizeVehicle(vehicle)),
-    ),
+    startJourney: vehicleForm.handleSubmit(values => {
+      const vehicle = normalizeVehicle(values);
+      if (destination) {
+        start.mutate({
+          mode,
+          destination,
+          trustedPersonIds: selection.selectedIds,
+          vehicle:
+            isVehicleMode(mode) && hasVehicleDetails(vehicle)
+              ? vehicle
+              : undefined,
+        });
+      }
+    }),
     closeScreen: navigation.goBack,
   };
 }

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, EmergencyDisclaimer } from '../../../../../shared/components';
 import { spacing } from '../../../../../shared/theme';
+import { useAppSelector } from '../../../../../store/hooks';
+import { selectHasMissedCheckIn } from '../../../../check-in/store/check-in.selector';
 import { CallButton } from '../../../components/call-button.component';
 import { SmsButton } from '../../../components/sms-button.component';
 import type { AlertStatus } from '../../../hooks/use-alert-status.hook';
@@ -20,10 +22,11 @@ export function AlertActions({
   onArrive,
   onAlert,
 }: AlertActionsProps): ReactElement {
+  const isCovered = useAppSelector(selectHasMissedCheckIn);
   const isUndelivered = phase === 'undelivered';
 
   return (
-    <TapGuard key={String(isUndelivered)} style={styles.actions}>
+    <TapGuard key={`${isUndelivered} ${isCovered}`} style={styles.actions}>
       {isUndelivered ? (
         <>
           <SmsButton kind="alert" />

@@ -20,7 +20,7 @@ export function PositionPanel({
     >
       <EmptyState
         isCompact
-        illustration="location"
+        illustration="journey"
         title="No map on this phone"
         message={
           position

@@ -4,10 +4,10 @@ import {
   AppText,
   Button,
   Card,
-  EmptyState,
+  Banner,
   Illustration,
 } from '../../../../../shared/components';
-import { useAnnouncement } from '../../../../../shared/hooks/use-announcement.hook';
+import { useIsNarrow } from '../../../../../shared/hooks/use-is-narrow.hook';
 import { CallButton } from '../../../components/call-button.component';
 import { RecipientRows } from '../../../components/recipient-rows.component';
 import { SmsButton } from '../../../components/sms-button.component';
@@ -32,15 +32,19 @@ function UndeliveredArrival({
   message,
   onDone,
 }: UndeliveredArrivalProps): ReactElement {
-  useAnnouncement(title);
+  const isNarrow = useIsNarrow();
+
   return (
     <>
-      <EmptyState
-        isCompact
-        illustration="offline"
-        title={title}
-        message={message}
-      />
+      <View style={styles.body}>
+        <Illustration name="offline" size={isNarrow ? 'small' : 'regular'} />
+        <Banner
+          tone="warning"
+          icon="cloud-offline"
+          title={title}
+          message={message}
+        />
+      </View>
       <View style={styles.actions}>
         <SmsButton kind="arrived" />
         <CallButton />
@@ -54,6 +58,7 @@ function ConfirmedArrival({
   journeyId,
   onDone,
 }: Omit<ArrivalDeliveryProps, 'delivery'>): ReactElement {
+  const isNarrow = useIsNarrow();
   const recipients = useArrivalRecipients(journeyId);
   const statuses = recipients.map(recipient => recipient.lastMessageStatus);
   const isSent = statuses.includes('sent') || statuses.includes('delivered');
@@ -70,6 +75,7 @@ function ConfirmedArrival({
   return (
     <>
       <View style={styles.body}>
+        {!isNarrow && <Illustration name="people" />}
         <Card isPadded>
           <AppText role="heading" aria-live="polite" variant="subtitle">
             {isSent ? 'Your people were told' : 'Telling your people…'}

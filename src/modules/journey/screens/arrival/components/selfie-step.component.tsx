@@ -38,7 +38,7 @@ function SelfieOffer({ state }: { state: SelfieState }): ReactElement {
       <EmptyState
         illustration="people"
         title={`Let ${names} know`}
-        message={`If you do nothing, we'll tell them within ${SELFIE_WAIT_MS / MINUTE_MS} minutes.`}
+        message={`We'll tell them anyway within ${SELFIE_WAIT_MS / MINUTE_MS} minutes.`}
       />
       <View style={styles.actions}>
         <Button
