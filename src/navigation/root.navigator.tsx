@@ -20,7 +20,11 @@ import { TabsNavigator } from './tabs.navigator';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 // On iOS, presentation 'modal' would cover the check-in, the sheets and the toasts.
-const MODAL_OPTIONS = { animation: 'slide_from_bottom' } as const;
+// The swipe-back gesture would cancel a hold on "Alert my people" when the thumb moves.
+const MODAL_OPTIONS = {
+  animation: 'slide_from_bottom',
+  gestureEnabled: false,
+} as const;
 
 export function RootNavigator(): ReactElement {
   const isSignedIn = useAppSelector(state => selectUser(state) !== null);

@@ -33,7 +33,7 @@ function createTabOptions(
     tabBarButton: props => (
       <Touchable
         role="tab"
-        aria-label={title}
+        aria-label={props['aria-label'] ?? title}
         aria-selected={props['aria-selected']}
         accessibilityShowsLargeContentViewer
         accessibilityLargeContentTitle={title}

@@ -104,7 +104,7 @@ describe('permissions', () => {
       statuses: { backgroundLocation: 'denied' },
     });
 
-    await pressButton(/Background location/);
+    await pressButton(/Location is not set to Always/);
 
     expect(adapters.permissions.requestedNames).toEqual(['backgroundLocation']);
   });
@@ -123,9 +123,9 @@ describe('permissions', () => {
     await openSettings({
       statuses: { location: 'denied', backgroundLocation: 'denied' },
     });
-    await screen.findByText('Location');
+    await screen.findByText('Location is off');
 
-    expect(screen.queryByText('Background location')).toBeNull();
+    expect(screen.queryByText(/Always/)).toBeNull();
   });
 
   it('says where to go when the system prompt fails', async () => {
@@ -133,7 +133,7 @@ describe('permissions', () => {
     adapters.permissions.requestPermission = () =>
       Promise.reject(new Error('No activity'));
 
-    await pressButton(/Camera/);
+    await pressButton(/The camera is off/);
 
     expect(
       await screen.findByText(/Change it in your phone's Settings/),

@@ -19,7 +19,8 @@ export function PermissionRow({
   status,
   onResolve,
 }: PermissionRowProps): ReactElement {
-  const { label, icon, consequence } = PERMISSION_DESCRIPTIONS[name];
+  const { label, icon, missingTitle, consequence } =
+    PERMISSION_DESCRIPTIONS[name];
   const leading = (
     <View style={styles.icon}>
       <Icon
@@ -39,7 +40,7 @@ export function PermissionRow({
   }
   return (
     <ListRow
-      title={label}
+      title={missingTitle}
       subtitle={
         <>
           <AppText variant="caption" color="textMuted">
@@ -51,7 +52,6 @@ export function PermissionRow({
         </>
       }
       leading={leading}
-      badge={<Badge label="Off" tone="warning" />}
       onPress={onResolve}
     />
   );

@@ -74,7 +74,7 @@ export function SignInScreen(): ReactElement {
         label="Your phone number"
         icon="call-outline"
         placeholder={PHONE_NUMBER_PLACEHOLDER}
-        hint={`Start with your country code. We'll text you ${SIGN_IN_CODE_LENGTH} digits.`}
+        hint={`We'll text you a ${SIGN_IN_CODE_LENGTH}-digit code.`}
         inputMode="tel"
         autoComplete="tel"
         onSubmitEditing={sendCode}
