@@ -39,6 +39,7 @@ export const configSchema = Type.Object({
   ),
   REQUESTS_PER_MINUTE: Type.Integer({ minimum: 1, default: 3000 }),
   MESSAGE_TIMEOUT_MS: Type.Integer({ minimum: 1, default: 8000 }),
+  ROUTING_TIMEOUT_MS: Type.Integer({ minimum: 1, default: 6000 }),
   MAP_STYLE_URL_LIGHT: mapStyleUrlSchema,
   MAP_STYLE_URL_DARK: mapStyleUrlSchema,
   LOG_LEVEL: Type.Enum(LOG_LEVELS, {

@@ -1,9 +1,13 @@
 import { describe, expect, it, vi } from 'vitest';
 import {
   buildAppWithJourney,
+  createJourney,
   ORIGIN,
 } from '../../../../test/support/journey.factory.ts';
-import { buildPeerApp } from '../../../../test/support/test-app.ts';
+import {
+  buildPeerApp,
+  buildTestApp,
+} from '../../../../test/support/test-app.ts';
 import { MINUTE_MS, movePosition } from '../../../domain/index.ts';
 
 const DETOUR = movePosition(ORIGIN, 90, 500);
@@ -171,6 +175,17 @@ describe('rerouting', () => {
       routeVersion: 2,
       routeGeometry: [],
     });
+  });
+
+  it('answers without a route when routing exceeds ROUTING_TIMEOUT_MS', async () => {
+    const testApp = await buildTestApp({ settings: { ROUTING_TIMEOUT_MS: 1 } });
+    const journey = await createJourney(testApp);
+    await journey.uploadStationaryPoints(DETOUR, 2 * MINUTE_MS);
+    interceptRouting(testApp.routePlanner, () => new Promise(() => {}));
+
+    await journey.reportCheckIn('ok');
+
+    expect((await journey.getDetail()).routeGeometry).toEqual([]);
   });
 
   it('lets an alert commit during routing', async () => {

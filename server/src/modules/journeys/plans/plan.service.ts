@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import {
   estimateWithoutRoute,
@@ -16,13 +17,24 @@ import type { StoredJourney } from '../journey.repository.ts';
 import { createPlan } from './plan-cache.ts';
 import { insertRoute } from './route.repository.ts';
 
-/** A routing fault never stops a journey: it goes on without a route. */
+async function rejectAfter(timeoutMs: number): Promise<never> {
+  await setTimeout(timeoutMs, undefined, { ref: false });
+  throw new Error(`Routing exceeded ROUTING_TIMEOUT_MS (${timeoutMs})`);
+}
+
+/**
+ * After a routing fault or timeout the journey goes on without a route. The
+ * phone sends commands in order, so an alert would wait behind a stalled answer.
+ */
 export async function planRouteOrEstimate(
-  { routePlanner, logger }: JourneyContext,
+  { routePlanner, config, logger }: JourneyContext,
   { mode, origin, destination }: RouteRequest,
 ): Promise<PlannedRoute> {
   try {
-    return await routePlanner.planRoute({ mode, origin, destination });
+    return await Promise.race([
+      routePlanner.planRoute({ mode, origin, destination }),
+      rejectAfter(config.ROUTING_TIMEOUT_MS),
+    ]);
   } catch (error) {
     logger.error(
       { err: error },
