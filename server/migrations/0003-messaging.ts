@@ -38,14 +38,18 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index outbound_messages_created_at on outbound_messages (created_at);
 
     -- A message without a journey is erased as soon as nothing is left to send,
-    -- whichever of the two happens last: the deletion or the dispatch.
+    -- whichever of the two happens last: the deletion or the dispatch. A request
+    -- for help stays until its delivery deadline, since it may still need its SMS.
     create function erase_outbound_message() returns trigger language plpgsql as $$
     begin
       delete from outbound_messages where id = new.id;
       return null;
     end $$;
     create trigger erase_outbound_message after update on outbound_messages
-      for each row when (new.journey_id is null and new.next_attempt_at is null)
+      for each row when (
+        new.journey_id is null and new.next_attempt_at is null
+        and (new.delivery_deadline_at is null or new.is_superseded)
+      )
       execute function erase_outbound_message();
 
     -- The wa_id and user_id values under which WhatsApp reports a recipient's replies.

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { buildContent } from '../../../../../test/support/message-content.factory.ts';
 import {
   buildMessagingApp,
   listKinds,
@@ -31,6 +32,24 @@ describe.each(['journeys', 'users'] as const)(
           .selectAll()
           .execute(),
       ).toEqual([]);
+    });
+
+    it('sends an undelivered request for help by SMS, and then erases it', async () => {
+      const { context, kannel, createRecipient, advanceTime, listOutboxRows } =
+        await buildMessagingApp();
+      const recipient = await createRecipient('whatsapp');
+      await recipient.sendMessages(
+        'alert',
+        buildContent('ended', { hasUnresolvedAlert: true }),
+      );
+
+      await context.database.deleteFrom(table).execute();
+      await advanceTime(30_000);
+
+      expect(kannel.messages).toMatchObject([
+        { text: expect.stringContaining('may still need help') },
+      ]);
+      expect(await listOutboxRows()).toEqual([]);
     });
 
     it('sends queued messages in order, with their fallback, and then erases them', async () => {
