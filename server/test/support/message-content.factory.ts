@@ -21,6 +21,7 @@ const CONTENTS: { [Content in MessageContent as Content['kind']]: Content } = {
     kind: 'alert',
     cause: 'stop',
     travellerPhoneE164: TRAVELLER_PHONE,
+    composedAt: BASE.occurredAt,
     position: {
       lat: 28.141234,
       lng: -15.430126,

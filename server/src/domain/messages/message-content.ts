@@ -20,6 +20,8 @@ export interface AlertContent extends BaseContent {
   kind: 'alert';
   cause: AlertCause;
   travellerPhoneE164: string;
+  /** The time at which the position's age is stated. An offline alert is older than this. */
+  composedAt: string;
   position: Omit<LocationPoint, 'speedMps'> | null;
   /** From 0 to 1. */
   batteryLevel: number | null;

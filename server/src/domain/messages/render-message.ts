@@ -57,13 +57,13 @@ export function formatCoordinates(
   return `${lat.toFixed(5)}${separator}${lng.toFixed(5)}`;
 }
 
-function formatPosition({ position, occurredAt }: AlertContent): string | null {
+function formatPosition({ position, composedAt }: AlertContent): string | null {
   if (!position) {
     return null;
   }
   const ageMs = Math.max(
     0,
-    Date.parse(occurredAt) - Date.parse(position.recordedAt),
+    Date.parse(composedAt) - Date.parse(position.recordedAt),
   );
   const age =
     ageMs < MINUTE_MS

@@ -31,8 +31,8 @@ function getMessageContent(
       ...sender,
       kind: 'alert',
       cause: alert.cause,
-      // The text states the position's age at this time.
-      occurredAt: toTimestamp(nowMs),
+      occurredAt: alert.occurredAt,
+      composedAt: toTimestamp(nowMs),
       travellerPhoneE164: user.phoneE164,
       position: selectPosition(state),
       batteryLevel: state.tracking.batteryLevel,

@@ -56,9 +56,9 @@ describe('the alert message', () => {
     ['2027-01-07T22:51:00Z', '10 min old'],
   ])(
     'labels the position of an alert at %s as %s',
-    (occurredAt, expectedAge) => {
+    (composedAt, expectedAge) => {
       expect(
-        renderMessage(buildContent('alert', { occurredAt })).text,
+        renderMessage(buildContent('alert', { composedAt })).text,
       ).toContain(`, ${expectedAge})`);
     },
   );

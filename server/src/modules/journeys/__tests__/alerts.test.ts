@@ -22,6 +22,20 @@ describe('POST /journeys/:id/alert', () => {
     expect(await journey.listMessages()).toMatchObject([{ text }, { text }]);
   });
 
+  it("states the position's age at the time of sending for an alert that syncs late", async () => {
+    const { journey, clock } = await buildAppWithJourney();
+    const occurredAt = clock.getCurrentTime().toISOString();
+    clock.advanceTime(60_000);
+    const point = journey.buildPoint();
+    clock.advanceTime(7 * 60_000);
+
+    await journey.sendCommand('alert', { occurredAt, point });
+
+    expect(await journey.listMessages()).toMatchObject([
+      { text: expect.stringContaining('7 min old') },
+    ]);
+  });
+
   it('escalates with no body and no position', async () => {
     const { journey } = await buildAppWithJourney();
 

@@ -11,6 +11,7 @@ function buildContent(
   journey: StoredJourney,
   message: JourneyMessage,
   shareUrl: string,
+  now: Date,
 ): MessageContent {
   const {
     travellerName,
@@ -34,6 +35,7 @@ function buildContent(
         ...message,
         ...base,
         travellerPhoneE164,
+        composedAt: now.toISOString(),
         position: journey.detection.latestPoint,
         batteryLevel,
         shareUrl,
@@ -66,6 +68,7 @@ export async function enqueueJourneyMessages(
     transaction,
     sendingChanges.map(({ journey }) => journey.id),
   );
+  const now = clock.getCurrentTime();
   const outboxMessages = sendingChanges.flatMap(({ journey, messages }) =>
     recipients
       .filter(({ journeyId }) => journeyId === journey.id)
@@ -76,9 +79,10 @@ export async function enqueueJourneyMessages(
             journey,
             message,
             getShareUrl(config, shareToken),
+            now,
           ),
         })),
       ),
   );
-  await enqueueMessages(transaction, outboxMessages, clock.getCurrentTime());
+  await enqueueMessages(transaction, outboxMessages, now);
 }
