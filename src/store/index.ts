@@ -37,6 +37,7 @@ import {
 } from '../modules/sync/store/server-clock.slice';
 import { syncSlice, type SyncState } from '../modules/sync/store/sync.slice';
 import { createSerialExecutor } from './serial-executor';
+import { readWithRetries } from './storage-faults';
 
 const STORAGE_VERSION = 1;
 
@@ -62,11 +63,15 @@ interface PersistentStore {
 
 export function createPersistentStore({
   keyValueStorage,
+  clock,
   crashReporter,
 }: Adapters): PersistentStore {
   const runSerially = createSerialExecutor();
   const storage = {
-    getItem: (key: string) => keyValueStorage.getItem(key),
+    getItem: (key: string) =>
+      readWithRetries(clock, () => keyValueStorage.getItem(key)).catch(error =>
+        crashReporter.reportError(error),
+      ),
     setItem: (key: string, value: string) =>
       runSerially(() => keyValueStorage.setItem(key, value)),
     removeItem: (key: string) =>

@@ -4,7 +4,7 @@ import { SAMPLING_INTERVAL_MS, STOP_DURATION_MS } from '../../src/core/domain';
 import type { LocationFix } from '../../src/core/interfaces/location-tracker.interface';
 import type { RootState } from '../../src/store';
 import { createFakeAdapters } from '../fakes/fake-adapters';
-import type { FakeJourneyApi } from '../fakes/fake-journey-api';
+import { type FakeJourneyApi, serveJourney } from '../fakes/fake-journey-api';
 import type { RequestHandler } from '../fakes/fake-server';
 import { createFakeKeyValueStorage } from '../fakes/fake-storage';
 import { buildJourney } from './journey.factory';
@@ -37,6 +37,16 @@ export async function buildTestJourney(
 ): Promise<TestJourney> {
   const app = await buildTestApp();
   return { ...app, api: await startTestJourney(app, buildJourney(overrides)) };
+}
+
+/** An app that has found an open journey for which another phone has uploaded a position. */
+export async function buildSecondPhone(): Promise<TestJourney> {
+  const app = await buildTestApp();
+  const journey = buildJourney({ hasPosition: true });
+  const api = serveJourney(app.server, app.adapters.clock, journey);
+  app.server.setReply('GET /journeys/current', journey);
+  await app.services.journey.retrySync();
+  return { ...app, api };
 }
 
 export function selectState<Value>(
@@ -131,7 +141,10 @@ export function restartProcess<
     serverConnection,
     clock,
     secureStorage,
-    keyValueStorage: createFakeKeyValueStorage(keyValueStorage.entries),
+    keyValueStorage: createFakeKeyValueStorage(
+      keyValueStorage.entries,
+      keyValueStorage.isReadable,
+    ),
   };
   adapters.locationTracker.isTracking = locationTracker.isTracking;
   adapters.networkMonitor.isConnected = networkMonitor.isConnected;

@@ -5,18 +5,32 @@ import type {
 
 export interface FakeKeyValueStorage extends KeyValueStorage {
   entries: Map<string, string>;
+  /** While false, every read rejects. */
+  isReadable: boolean;
 }
 
 export function createFakeKeyValueStorage(
   initialEntries: Iterable<[string, string]> = [],
+  isReadable = true,
 ): FakeKeyValueStorage {
   const entries = new Map(initialEntries);
-  return {
+
+  function readEntries(): Map<string, string> {
+    if (!storage.isReadable) {
+      throw new Error('isReadable is false');
+    }
+    return entries;
+  }
+
+  const storage: FakeKeyValueStorage = {
     entries,
-    getItem: async key => entries.get(key) ?? null,
-    getAllKeys: async () => [...entries.keys()],
+    isReadable,
+    getItem: async key => readEntries().get(key) ?? null,
+    getAllKeys: async () => [...readEntries().keys()],
     getMany: async keys =>
-      Object.fromEntries(keys.map(key => [key, entries.get(key) ?? null])),
+      Object.fromEntries(
+        keys.map(key => [key, readEntries().get(key) ?? null]),
+      ),
     async setItem(key, value) {
       entries.set(key, value);
     },
@@ -32,6 +46,7 @@ export function createFakeKeyValueStorage(
       keys.forEach(key => entries.delete(key));
     },
   };
+  return storage;
 }
 
 export function createFakeSecureStorage(

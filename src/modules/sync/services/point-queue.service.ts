@@ -1,6 +1,7 @@
 import type { LocationPoint } from '../../../core/domain';
 import type { Adapters } from '../../../core/interfaces/adapters.interface';
 import { createSerialExecutor } from '../../../store/serial-executor';
+import { readWithRetries } from '../../../store/storage-faults';
 
 const KEY_PREFIX = 'pointQueue:v1:';
 const CHUNK_SIZE = 25;
@@ -29,8 +30,9 @@ function getChunkKey({ index }: Chunk): string {
 
 export function createPointQueue({
   keyValueStorage,
+  clock,
   crashReporter,
-}: Pick<Adapters, 'keyValueStorage' | 'crashReporter'>): PointQueue {
+}: Pick<Adapters, 'keyValueStorage' | 'clock' | 'crashReporter'>): PointQueue {
   const runSerially = createSerialExecutor();
   let chunks: Chunk[] = [];
   let pointCount = 0;
@@ -48,11 +50,15 @@ export function createPointQueue({
     );
   }
 
-  async function readChunks(): Promise<void> {
+  async function readEntries(): Promise<Record<string, string | null>> {
     const keys = (await keyValueStorage.getAllKeys()).filter(key =>
       key.startsWith(KEY_PREFIX),
     );
-    chunks = Object.entries(await keyValueStorage.getMany(keys))
+    return keyValueStorage.getMany(keys);
+  }
+
+  async function readChunks(): Promise<void> {
+    chunks = Object.entries(await readWithRetries(clock, readEntries))
       .map(([key, value]): Chunk => ({
         index: Number(key.slice(KEY_PREFIX.length)),
         points: JSON.parse(value ?? '[]'),

@@ -1,4 +1,5 @@
 import { ApiError } from '../../../core/api/api-error';
+import { waitForTick } from '../../../store/storage-faults';
 import { selectUser } from '../../auth/store/session.selector';
 import type { JourneyContext } from '../../journey/services/journey-context';
 import {
@@ -89,7 +90,8 @@ export function createSyncQueue(
     abortController = new AbortController();
     const { signal } = abortController;
     try {
-      await saveState();
+      // A storage write that never settles must not hold back an alert.
+      await waitForTick(adapters.clock, saveState());
       await request.send(signal);
       backoff.resetDelay();
       store.dispatch(syncStateChanged({ isRetrying: false }));

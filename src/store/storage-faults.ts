@@ -1,0 +1,36 @@
+import type { Clock } from '../core/interfaces/clock.interface';
+
+const MAX_READ_RETRY_COUNT = 10;
+
+/** Resolves at the next tick, or earlier if `operation` settles. */
+export function waitForTick(
+  clock: Clock,
+  operation?: Promise<void>,
+): Promise<void> {
+  return new Promise(resolve => {
+    const unsubscribe = clock.onTick(stopWaiting);
+    function stopWaiting(): void {
+      unsubscribe();
+      resolve();
+    }
+    operation?.then(stopWaiting, stopWaiting);
+  });
+}
+
+/**
+ * Repeats a failed read on each of the next ticks. An app that starts without
+ * its data signs out, stops the tracker and overwrites the unsent queue.
+ */
+export async function readWithRetries<Value>(
+  clock: Clock,
+  readValue: () => Promise<Value>,
+): Promise<Value> {
+  for (let retryCount = 0; retryCount < MAX_READ_RETRY_COUNT; retryCount++) {
+    try {
+      return await readValue();
+    } catch {
+      await waitForTick(clock);
+    }
+  }
+  return readValue();
+}
