@@ -2,7 +2,8 @@ import uuid from 'react-native-uuid';
 import { getLaterTimestamp, toTimestamp } from '../../../core/domain';
 import { selectSafety } from '../store/journey.selector';
 import { commandQueued } from '../store/journey.slice';
-import type { CommandInput } from '../store/queued-command';
+import { selectPosition } from '../store/progress.selector';
+import { type CommandInput, isResumingCommand } from '../store/queued-command';
 import type { JourneyContext } from './journey-context';
 
 /** Stamps `input` with an id and the server time, which make its retries safe. */
@@ -16,7 +17,16 @@ export function queueCommand(
     toTimestamp(serverClock.getTimeMs()),
     selectSafety(store.getState())?.alert?.occurredAt,
   );
+  const answerPoint = isResumingCommand(input)
+    ? selectPosition(store.getState())
+    : undefined;
   store.dispatch(
-    commandQueued({ ...input, id: uuid.v4(), occurredAt, isDelayed: false }),
+    commandQueued({
+      ...input,
+      id: uuid.v4(),
+      occurredAt,
+      isDelayed: false,
+      answerPoint,
+    }),
   );
 }

@@ -1,14 +1,23 @@
-import type { ArriveCommand, TravellerCommand } from '../../../core/domain';
+import type {
+  ArriveCommand,
+  LocationPoint,
+  TravellerCommand,
+} from '../../../core/domain';
 
 type PhoneCommand =
   | Exclude<TravellerCommand, ArriveCommand>
   | (ArriveCommand & { awaitSelfie: boolean });
 
-/** A command that the server has not confirmed. It gets its point when it is sent. */
+/** A command that the server has not confirmed. */
 export type QueuedCommand = PhoneCommand & {
   id: string;
   /** Unconfirmed for long enough that the app offers the phone's own SMS. */
   isDelayed: boolean;
+  /**
+   * The position at "I'm OK" or "I'm safe", from which the server reroutes. A
+   * later position would make a detour after the answer the planned route.
+   */
+  answerPoint?: LocationPoint | null;
 };
 
 export type CommandInput<Command = PhoneCommand> = Command extends unknown
@@ -24,7 +33,7 @@ export function isAlertCommand(command: QueuedCommand): boolean {
 }
 
 /** "I'm OK" or "I'm safe", after which the server may plan a new route. */
-export function isResumingCommand(command: QueuedCommand): boolean {
+export function isResumingCommand(command: CommandInput): boolean {
   return (
     command.type === 'resolve' ||
     (command.type === 'checkIn' && command.outcome === 'ok')

@@ -39,7 +39,10 @@ export function createCommandRequest(
     async send() {
       const state = store.getState();
       const deviceState = {
-        point: selectPosition(state),
+        point:
+          command.answerPoint === undefined
+            ? selectPosition(state)
+            : command.answerPoint,
         batteryLevel: state.tracking.batteryLevel,
       };
       const status = await requestStatus(context, journeyId, () =>

@@ -206,6 +206,19 @@ describe('off-route rule after an answer', () => {
     expect(getRingNumbers(app)).toEqual([1]);
   });
 
+  it('reroutes from the position of an offline answer, not from a later one', async () => {
+    const app = await buildOffRouteJourney();
+    await setOnline(app, false);
+    await app.services.checkIn.answerCheckIn(1, 'ok');
+    await repeatFix(app, MINUTE_MS, getPosition(0, 900));
+
+    await setOnline(app, true);
+
+    expect(app.server.getRequestBodies(ROUTES.checkIn)).toMatchObject([
+      { outcome: 'ok', point: OFF_ROUTE_POSITION },
+    ]);
+  });
+
   it('is suspended until the new route is fetched', async () => {
     const app = await buildOffRouteJourney();
     app.server.setReply(ROUTES.journey, buildErrorReply(500, 'internalError'));
