@@ -92,6 +92,7 @@ export function buildJourney(overrides: Partial<Journey> = {}): Journey {
     selfieDeadlineAt: null,
     selfieUrl: null,
     isArrivalAutomatic: false,
+    hasPosition: false,
     isPositionDataExpired: false,
     shareToken: 'share-token',
     shareUrl: 'https://api.waylight.test/t/share-token',

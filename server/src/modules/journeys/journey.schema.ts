@@ -149,6 +149,9 @@ export const journeySchema = Type.Object(
       description: 'The link that the traveller shares by hand',
     }),
     selfieUrl: allowNull(Type.String()),
+    hasPosition: Type.Boolean({
+      description: 'A phone has uploaded a point of this open journey',
+    }),
     isPositionDataExpired: Type.Boolean(),
   },
   { title: 'Journey' },

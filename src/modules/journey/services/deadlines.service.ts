@@ -34,7 +34,7 @@ function queueDetectedCommand(context: JourneyContext, nowMs: number): void {
   const record = selectJourneyRecord(state);
   const safety = selectSafety(state);
   const plan = selectPlan(state);
-  if (!record || !safety || !plan) {
+  if (!record || record.isTrackedElsewhere || !safety || !plan) {
     return;
   }
   const lastSequenceNumber = Math.max(

@@ -3,8 +3,8 @@ import { hasErrorCode } from '../../../core/api/api-error';
 import { createRingEffect } from '../../check-in/services/ring.service';
 import { selectIsOffline } from '../../sync/store/sync.selector';
 import {
-  selectIsJourneyOpen,
   selectIsOpenOnServer,
+  selectIsTracking,
 } from '../store/journey.selector';
 import { coordinatesErased } from '../store/tracking.slice';
 import type { JourneyContext } from './journey-context';
@@ -26,9 +26,11 @@ export function createJourneyEffects(context: JourneyContext): JourneyEffects {
 
   const trackerEffect = createStateEffect(
     context,
-    selectIsJourneyOpen,
-    isOpen =>
-      isOpen ? locationTracker.startTracking() : locationTracker.stopTracking(),
+    selectIsTracking,
+    isTracking =>
+      isTracking
+        ? locationTracker.startTracking()
+        : locationTracker.stopTracking(),
   );
   const retentionEffect = createStateEffect(
     context,

@@ -5,7 +5,10 @@ import { createPushSocket } from '../../sync/services/push-socket.service';
 import { createRequestScheduler } from '../../sync/services/request-scheduler.service';
 import { createSyncQueue } from '../../sync/services/sync-queue.service';
 import { syncStateChanged } from '../../sync/store/sync.slice';
-import { selectIsJourneyOpen } from '../store/journey.selector';
+import {
+  selectIsJourneyOpen,
+  selectIsTracking,
+} from '../store/journey.selector';
 import type { CommandInput } from '../store/queued-command';
 import { queueCommand } from './command-queue.service';
 import { applyDeadlines } from './deadlines.service';
@@ -97,12 +100,13 @@ export function createJourneyRuntime(context: JourneyContext): JourneyRuntime {
     reconcileJourney,
     async handleFix(fix) {
       await restoration;
-      if (selectIsJourneyOpen(store.getState())) {
-        await recordFix(context, fix);
+      if (selectIsTracking(store.getState())) {
+        // The cycle does not wait for the point's write, which may never settle.
+        await Promise.all([recordFix(context, fix), runCycle()]);
       } else {
         effects.markTrackerOutdated();
+        await runCycle();
       }
-      await runCycle();
     },
     async handleConnectivity(isConnected) {
       const wasOffline = store.getState().sync.isOffline;

@@ -6,6 +6,7 @@ import { selectJourney } from '../store/journey.selector';
 import {
   journeyDismissed,
   statusReceived,
+  trackingClaimed,
   vehicleUpdated,
 } from '../store/journey.slice';
 import type { JourneyContext } from './journey-context';
@@ -25,6 +26,8 @@ import { composeFallbackSms } from './sms-fallback.service';
 export interface JourneyService {
   startJourney(input: StartJourneyInput): Promise<void>;
   updateVehicle(vehicle: Vehicle): Promise<void>;
+  /** Makes this phone report the position of a journey that another phone began to track. */
+  claimTracking(): Promise<void>;
   sendAlert(): Promise<void>;
   resolveAlert(): Promise<void>;
   confirmArrival(options: { awaitSelfie: boolean }): Promise<void>;
@@ -93,6 +96,11 @@ export function createJourneyService(
         });
       }
     },
+    claimTracking() {
+      store.dispatch(trackingClaimed());
+      return runtime.runCycle();
+    },
+
     dismissJourney() {
       store.dispatch(journeyDismissed());
       return runtime.runCycle();

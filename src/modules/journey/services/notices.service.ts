@@ -24,6 +24,7 @@ const ALERT_TEXTS: Record<AlertView['delivery'], string> = {
   sending: 'Sending your alert…',
   delayed: 'Alert not sent yet. We keep trying.',
   sent: 'Your people were alerted',
+  failed: 'Your alert reached nobody',
   rejected: 'Your alert was not sent',
 };
 
@@ -48,7 +49,7 @@ const selectSharingNotice = createStableSelector(
 /** Stays set after an unsent arrival, because the server's no-signal rule still runs. */
 function selectNoSignalWarningAtMs(state: RootState): number | null {
   const record = selectJourneyRecord(state);
-  return record && selectIsOpenOnServer(state)
+  return record && !record.isTrackedElsewhere && selectIsOpenOnServer(state)
     ? record.lastSignalAtMs + NO_SIGNAL_WARNING_MS
     : null;
 }

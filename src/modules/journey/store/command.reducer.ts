@@ -63,7 +63,7 @@ export function confirmCommand(
   record: JourneyRecord,
   { command, status }: { command: QueuedCommand; status: JourneyStatus },
 ): void {
-  record.confirmed = extractConfirmedStatus(status);
+  record.confirmed = extractConfirmedStatus(status, record.confirmed);
   if (isAlertCommand(command) && !isOpenState(status.state)) {
     rejectCommand(record, command);
     return;

@@ -1,8 +1,15 @@
 import type { AlertCause } from '../../../core/domain';
 import { createStableSelector } from '../../../store/stable-selector';
-import type { Arrival } from './journey-record';
-import { selectJourneyRecord, selectSafety } from './journey.selector';
+import type { Arrival, JourneyRecord } from './journey-record';
+import {
+  selectHasEveryRecipientFailed,
+  selectJourneyRecord,
+  selectSafety,
+} from './journey.selector';
 import { isAlertCommand, type QueuedCommand } from './queued-command';
+
+/** An alert that the server has held for this long counts as `delayed` again. */
+const MAX_ALERT_QUEUE_DURATION_MS = 10_000;
 
 /** `sent` only once the server confirms. `delayed` is unsent after 5 s: offer the phone's own SMS. */
 export type Delivery = 'sending' | 'delayed' | 'sent';
@@ -10,8 +17,11 @@ export type Delivery = 'sending' | 'delayed' | 'sent';
 export interface AlertView {
   cause: AlertCause;
   occurredAt: string;
-  /** `rejected` is final: the journey had ended, or the server refused the alert. */
-  delivery: Delivery | 'rejected';
+  /**
+   * `failed`: no recipient's message can be delivered.
+   * `rejected`: the journey had ended, or the server refused the alert.
+   */
+  delivery: Delivery | 'failed' | 'rejected';
 }
 
 /** The recipients are told once `delivery` is `sent` and `isAwaitingSelfie` is false. */
@@ -28,9 +38,24 @@ function getDelivery(unsentCommands: QueuedCommand[]): Delivery {
     : 'sending';
 }
 
+function getAlertDelivery(
+  { commands, confirmed }: JourneyRecord,
+  hasEveryRecipientFailed: boolean,
+): AlertView['delivery'] {
+  const delivery = getDelivery(commands.filter(isAlertCommand));
+  if (delivery !== 'sent') {
+    return delivery;
+  }
+  if (hasEveryRecipientFailed) {
+    return 'failed';
+  }
+  const queueDurationMs = confirmed.alertQueueInterval?.durationMs ?? 0;
+  return queueDurationMs >= MAX_ALERT_QUEUE_DURATION_MS ? 'delayed' : 'sent';
+}
+
 export const selectAlert = createStableSelector(
-  [selectJourneyRecord, selectSafety],
-  (record, safety): AlertView | null => {
+  [selectJourneyRecord, selectSafety, selectHasEveryRecipientFailed],
+  (record, safety, hasEveryRecipientFailed): AlertView | null => {
     if (record?.rejectedAlert) {
       return { ...record.rejectedAlert, delivery: 'rejected' };
     }
@@ -41,7 +66,7 @@ export const selectAlert = createStableSelector(
     return {
       cause,
       occurredAt,
-      delivery: getDelivery(record.commands.filter(isAlertCommand)),
+      delivery: getAlertDelivery(record, hasEveryRecipientFailed),
     };
   },
 );

@@ -22,13 +22,17 @@ interface ConfirmedStatus extends Pick<
 > {
   safety: SafetyState;
   arrival: Arrival | null;
+  /** The time for which statuses have shown an alert that no provider has accepted. */
+  alertQueueInterval: { startMs: number; durationMs: number } | null;
 }
 
-/** The phone's current journey. It holds no coordinates. Times are server time. */
+/** The phone's current journey. Its only coordinates are those of unsent answers. Times are server time. */
 export interface JourneyRecord {
   details: JourneyDetails;
   /** The last status from the server. */
   confirmed: ConfirmedStatus;
+  /** Another phone reports the position, so this one neither tracks nor runs the rules. */
+  isTrackedElsewhere: boolean;
   /** Oldest first. */
   commands: QueuedCommand[];
   /** A check-in that the server refused to open. It still rings. */
@@ -49,7 +53,27 @@ export interface JourneyRecord {
   storedAtMs: number;
 }
 
-export function extractConfirmedStatus(status: JourneyStatus): ConfirmedStatus {
+function extendAlertQueueInterval(
+  { alert, recipients, serverTime }: JourneyStatus,
+  previous?: ConfirmedStatus,
+): ConfirmedStatus['alertQueueInterval'] {
+  const isAccepted = recipients.some(
+    ({ revoked, lastMessageStatus }) =>
+      !revoked &&
+      (lastMessageStatus === 'sent' || lastMessageStatus === 'delivered'),
+  );
+  if (!alert || isAccepted) {
+    return null;
+  }
+  const serverTimeMs = Date.parse(serverTime);
+  const startMs = previous?.alertQueueInterval?.startMs ?? serverTimeMs;
+  return { startMs, durationMs: serverTimeMs - startMs };
+}
+
+export function extractConfirmedStatus(
+  status: JourneyStatus,
+  previous?: ConfirmedStatus,
+): ConfirmedStatus {
   return {
     safety: {
       state: status.state,
@@ -63,6 +87,7 @@ export function extractConfirmedStatus(status: JourneyStatus): ConfirmedStatus {
     recipients: status.recipients.filter(recipient => !recipient.revoked),
     routeVersion: status.routeVersion,
     overdueAt: status.overdueAt,
+    alertQueueInterval: extendAlertQueueInterval(status, previous),
     arrival:
       status.state === 'arrived' && status.endedAt
         ? {
@@ -89,6 +114,7 @@ export function createJourneyRecord(journey: Journey): JourneyRecord {
       destinationLabel,
     },
     confirmed: extractConfirmedStatus(journey),
+    isTrackedElsewhere: journey.hasPosition,
     commands: [],
     rejectedCheckIn: null,
     rejectedAlert: null,

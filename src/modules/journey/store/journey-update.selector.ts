@@ -9,13 +9,21 @@ import {
   selectAlert,
   selectArrival,
 } from './delivery.selector';
-import { selectIsOpenOnServer, selectJourneyRecord } from './journey.selector';
+import {
+  selectHasEveryRecipientFailed,
+  selectIsOpenOnServer,
+  selectJourneyRecord,
+} from './journey.selector';
 import { selectIsAtDestinationDuringAlert } from './progress.selector';
 
 const UPDATES = {
   alertDelayed: {
     title: 'Alert not sent yet',
     body: 'We keep trying. Open Waylight to text or call your people.',
+  },
+  alertFailed: {
+    title: 'Your alert reached nobody',
+    body: 'Open Waylight to text or call your people.',
   },
   alertRejected: {
     title: 'Your alert was not sent',
@@ -45,6 +53,10 @@ const UPDATES = {
   selfieOffered: {
     title: "You've arrived",
     body: 'Location sharing has stopped. Open Waylight to add a selfie.',
+  },
+  recipientsFailed: {
+    title: "We couldn't reach your people",
+    body: 'Contact them directly, so that someone knows where you are.',
   },
   sessionExpired: {
     title: 'Sign in again',
@@ -87,6 +99,8 @@ function getAlertUpdateName(
       return null;
     case 'delayed':
       return 'alertDelayed';
+    case 'failed':
+      return 'alertFailed';
     case 'rejected':
       return 'alertRejected';
     case 'sent':
@@ -114,25 +128,40 @@ function getArrivalUpdateName(
   return state.session.user?.selfieDefault ? 'selfieOffered' : 'arrived';
 }
 
+function getSharingUpdateName(state: RootState): UpdateName | null {
+  if (!selectIsOpenOnServer(state)) {
+    return null;
+  }
+  if (selectIsSessionExpired(state)) {
+    return 'sessionExpired';
+  }
+  return selectHasEveryRecipientFailed(state) ? 'recipientsFailed' : null;
+}
+
 function selectUpdateName(state: RootState): UpdateName | null {
   const alert = selectAlert(state);
   const arrival = selectArrival(state);
-  const isSyncSuspended =
-    selectIsSessionExpired(state) && selectIsOpenOnServer(state);
   return (
     (alert && getAlertUpdateName(state, alert)) ??
     (arrival && getArrivalUpdateName(state, arrival)) ??
-    (isSyncSuspended ? 'sessionExpired' : null)
+    getSharingUpdateName(state)
   );
 }
 
 /** The notification with sound that is due and has not been shown. */
 export const selectNewJourneyUpdate = createStableSelector(
-  [selectJourneyRecord, selectUpdateName, selectAlert, selectArrival],
-  (record, name, alert, arrival): JourneyUpdate | null => {
+  [
+    selectJourneyRecord,
+    selectUpdateName,
+    selectAlert,
+    selectArrival,
+    (state: RootState) => isLatestUpdate(state, 'alertDelayed'),
+  ],
+  (record, name, alert, arrival, isDelayShown): JourneyUpdate | null => {
     const key = `${name}:${(alert ?? arrival)?.occurredAt ?? ''}`;
-    return name && !record?.shownUpdateKeys.includes(key)
-      ? { key, content: UPDATES[name] }
-      : null;
+    const isDue =
+      !record?.shownUpdateKeys.includes(key) ||
+      (isDelayShown && alert?.delivery === 'sent');
+    return name && isDue ? { key, content: UPDATES[name] } : null;
   },
 );

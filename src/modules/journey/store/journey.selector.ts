@@ -47,6 +47,17 @@ export function selectIsJourneyOpen(state: RootState): boolean {
   return journeyState !== null && isOpenState(journeyState);
 }
 
+export function selectIsTrackedElsewhere(state: RootState): boolean {
+  return (
+    selectIsJourneyOpen(state) &&
+    selectJourneyRecord(state)?.isTrackedElsewhere === true
+  );
+}
+
+export function selectIsTracking(state: RootState): boolean {
+  return selectIsJourneyOpen(state) && !selectIsTrackedElsewhere(state);
+}
+
 export function selectIsOpenOnServer({ journey }: RootState): boolean {
   return (
     journey.record !== null &&

@@ -56,7 +56,7 @@ export const journeySlice = createSlice({
         record.confirmed.arrival?.isAwaitingSelfie === false &&
         status.selfieDeadlineAt !== null;
       if (!isOutdated) {
-        record.confirmed = extractConfirmedStatus(status);
+        record.confirmed = extractConfirmedStatus(status, record.confirmed);
       }
     }),
     pointsAcknowledged: createRecordReducer((record, serverTime: string) => {
@@ -64,6 +64,9 @@ export const journeySlice = createSlice({
     }),
     journeyNotFound: createRecordReducer<void>(record => {
       record.confirmed.safety = { ...INITIAL_SAFETY_STATE, state: 'cancelled' };
+    }),
+    trackingClaimed: createRecordReducer<void>(record => {
+      record.isTrackedElsewhere = false;
     }),
     vehicleUpdated: createRecordReducer(
       (record, vehicle: Journey['vehicle']) => {
@@ -106,6 +109,7 @@ export const {
   statusReceived,
   pointsAcknowledged,
   journeyNotFound,
+  trackingClaimed,
   vehicleUpdated,
   trustedPersonChanged,
   updateShown,

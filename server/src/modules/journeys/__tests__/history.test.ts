@@ -45,6 +45,23 @@ describe('GET /journeys/current', () => {
     ).toBe(journey.id);
   });
 
+  it.each([
+    [0, false],
+    [1, true],
+  ])(
+    'after %i points gives hasPosition %s',
+    async (pointCount, hasPosition) => {
+      const { journey } = await buildAppWithJourney();
+      await journey.sendCommand('points', {
+        points: [journey.buildPoint()].slice(0, pointCount),
+      });
+
+      expect(
+        (await journey.user.sendRequest('GET', '/journeys/current')).json(),
+      ).toMatchObject({ hasPosition });
+    },
+  );
+
   it('answers 204 after the journey has ended', async () => {
     const { journey } = await buildAppWithJourney();
     await journey.sendCommand('cancel');

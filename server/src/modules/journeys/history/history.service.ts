@@ -46,6 +46,7 @@ async function loadJourneyReply(
     totalDistanceM: journey.priorDistanceM + journey.distanceM,
     shareUrl: getShareUrl(config, journey.shareToken),
     selfieUrl: selfieToken ? getSelfieUrl(config, selfieToken) : null,
+    hasPosition: journey.detection.latestPoint !== null,
     isPositionDataExpired: journey.destination === null,
   };
 }

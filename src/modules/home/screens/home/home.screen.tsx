@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Logo, Screen, Section } from '../../../../shared/components';
+import { OtherPhoneBanner } from '../../../journey/components/other-phone-banner.component';
 import { RejectionBanner } from '../../../sync/components/rejection-banner.component';
 import { SyncBanner } from '../../../sync/components/sync-banner.component';
 import { JourneyHistory } from '../../components/journey-history.component';
@@ -27,6 +28,7 @@ export function HomeScreen(): ReactElement {
       </View>
       <SyncBanner excludedTypes={openJourney ? ['alert'] : []} />
       <RejectionBanner />
+      <OtherPhoneBanner />
       {openJourney ? (
         <OpenJourneyCard
           journey={openJourney}

@@ -6,6 +6,7 @@ import { useAppSelector } from '../../../../../store/hooks';
 import { RejectionBanner } from '../../../../sync/components/rejection-banner.component';
 import { SyncBanner } from '../../../../sync/components/sync-banner.component';
 import { NoRouteBanner } from '../../../components/no-route-banner.component';
+import { OtherPhoneBanner } from '../../../components/other-phone-banner.component';
 import { PermissionBanners } from '../../../components/permission-banners.component';
 import { RecipientRows } from '../../../components/recipient-rows.component';
 import { JourneyEta } from '../../../components/journey-eta.component';
@@ -90,6 +91,7 @@ export function JourneySheet({
           ) : (
             <ProgressSummary journey={journey} onShareLink={onShareLink} />
           )}
+          <OtherPhoneBanner />
           <RejectionBanner />
           <PermissionBanners
             names={
