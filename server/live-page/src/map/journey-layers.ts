@@ -4,6 +4,7 @@ import type { LatLng } from '../../../src/domain/location.ts';
 import type { MapScene } from './map-scene.ts';
 
 const SOURCE_ID = 'journey';
+const DESTINATION_MARKER_PX = 34;
 const COLORS = { route: '#1B9BD7', travelled: '#94A3B8' };
 // Street names are drawn over the route. The wide layer keeps it continuous behind them.
 const LINE_LAYERS = [
@@ -32,16 +33,38 @@ function createLine(coordinates: LatLng[], color: string): Feature {
 }
 
 function createFeatures({
+  destination,
   remainingRoute = [],
   travelledRoute = [],
 }: MapScene): FeatureCollection {
-  return {
-    type: 'FeatureCollection',
-    features: [
-      createLine(travelledRoute, COLORS.travelled),
-      createLine(remainingRoute, COLORS.route),
-    ],
-  };
+  const features = [
+    createLine(travelledRoute, COLORS.travelled),
+    createLine(remainingRoute, COLORS.route),
+  ];
+  if (destination) {
+    features.push({
+      type: 'Feature',
+      properties: {},
+      geometry: {
+        type: 'Point',
+        coordinates: [destination.lng, destination.lat],
+      },
+    });
+  }
+  return { type: 'FeatureCollection', features };
+}
+
+/** A transparent symbol hides the labels that the destination marker would cover in part. */
+function addLabelCollisionLayer(map: MapLibreMap): void {
+  const id = 'journey-destination';
+  map.addImage(id, new ImageData(DESTINATION_MARKER_PX, DESTINATION_MARKER_PX));
+  map.addLayer({
+    id,
+    type: 'symbol',
+    source: SOURCE_ID,
+    filter: ['==', ['geometry-type'], 'Point'],
+    layout: { 'icon-image': id, 'icon-allow-overlap': true },
+  });
 }
 
 /** Adds the route to a style that has just loaded. */
@@ -56,6 +79,7 @@ export function addJourneyLayers(map: MapLibreMap, scene: MapScene): void {
         id,
         type: 'line',
         source: SOURCE_ID,
+        filter: ['==', ['geometry-type'], 'LineString'],
         layout: { 'line-cap': 'round', 'line-join': 'round' },
         paint: {
           'line-color': ['get', 'color'],
@@ -66,6 +90,7 @@ export function addJourneyLayers(map: MapLibreMap, scene: MapScene): void {
       firstLabelLayerId,
     );
   }
+  addLabelCollisionLayer(map);
 }
 
 export function updateJourneyLayers(map: MapLibreMap, scene: MapScene): void {

@@ -33,9 +33,15 @@ export const livePageRoutes: FastifyPluginAsyncTypebox<{
         },
       },
     },
-    async (_request, reply) => {
+    async (request, reply) => {
       const html = await readLivePageHtml(config);
-      return reply.type('text/html; charset=utf-8').send(html);
+      const stateUrl = `/t/${encodeURIComponent(request.params.token)}/state`;
+      // The first poll then runs beside the script's download, which saves a round trip.
+      const preloadLink = `<${stateUrl}>; rel=preload; as=fetch; crossorigin`;
+      return reply
+        .type('text/html; charset=utf-8')
+        .header('link', preloadLink)
+        .send(html);
     },
   );
 };

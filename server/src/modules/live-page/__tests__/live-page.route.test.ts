@@ -47,6 +47,16 @@ it('keeps the page out of caches, referrers and search engines', async () => {
   });
 });
 
+it("preloads the state of the request's token, encoded", async () => {
+  const { app } = await buildAppWithFiles();
+
+  const response = await app.inject('/t/a%3E%0Ab');
+
+  expect(response.headers.link).toBe(
+    '</t/a%3E%0Ab/state>; rel=preload; as=fetch; crossorigin',
+  );
+});
+
 it('gives link previews an absolute image URL', async () => {
   const { app } = await buildAppWithFiles();
 
