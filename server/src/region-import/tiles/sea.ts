@@ -17,12 +17,11 @@ import {
   projectOntoPerimeter,
 } from './bounds-perimeter.ts';
 
-/** Footways are excluded, because many are on piers and tidal flats. */
+/** Footways and service roads are excluded, because many are on piers. */
 const LAND_ROAD_CLASSES = new Set<string | undefined>([
   'residential',
   'unclassified',
   'tertiary',
-  'service',
   'track',
 ]);
 const MAX_LAND_SAMPLE_COUNT = 1000;
