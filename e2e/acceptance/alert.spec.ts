@@ -10,7 +10,6 @@ import {
   startJourney,
   waitForJourneyState,
 } from '../support/journey-actions';
-import { openLivePage } from '../support/live-page';
 
 let person: TrustedPerson;
 

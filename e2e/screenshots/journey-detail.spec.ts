@@ -17,8 +17,10 @@ test('A walk with a check-in', async ({ page, phone, account }) => {
   await phone.launch(account);
   await startJourney(page);
   await changePermissions(page, phone, { camera: 'blocked' });
+  await pressButton(page, 'Back to Home');
   await skipToCheckIn(page, phone, 330);
   await pressButton(page, "I'm OK");
+  await pressButton(page, 'Open journey');
   await pressButton(page, "I've arrived");
   await pressButton(page, 'Done');
   await pressButton(page, HISTORY_ROW);
@@ -26,6 +28,12 @@ test('A walk with a check-in', async ({ page, phone, account }) => {
 
   await pressButton(page, 'Delete journey');
   await captureJourneyState(page, 'detail-delete', 'Delete this journey?');
+
+  await pressButton(page, 'Keep it');
+  await pressButton(page, 'Back');
+  await phone.update({ isOnline: false });
+  await pressButton(page, HISTORY_ROW);
+  await captureJourneyState(page, 'detail-offline', "You're offline");
 });
 
 test('A ride with every other event, and its expiry', async ({

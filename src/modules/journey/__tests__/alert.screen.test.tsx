@@ -5,6 +5,8 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import { buildRecipient } from '../../../../test/factories/journey.factory';
+import { ROUTES } from '../../../../test/factories/simulation';
+import { buildErrorReply } from '../../../../test/fakes/fake-server';
 import { pressButton } from '../../../../test/render';
 import type { Journey } from '../../../core/api/api.types';
 import {
@@ -143,7 +145,7 @@ describe('an unconfirmed alert', () => {
   it('opens the SMS composer', async () => {
     const { adapters } = await renderUnsentAlert();
 
-    await pressButton('Text my location to my people');
+    await pressButton(/^Text my location/);
 
     expect(adapters.shareSheet.composedMessages).toEqual([
       {
@@ -178,7 +180,7 @@ describe('an unconfirmed alert', () => {
       .spyOn(adapters.shareSheet, 'composeSms')
       .mockRejectedValue(new Error('No SMS app'));
 
-    await pressButton('Text my location to my people');
+    await pressButton(/^Text my location/);
 
     expect(await screen.findByText(/couldn't open that app/)).toBeOnTheScreen();
   });
@@ -199,6 +201,26 @@ it('shows an unsent "I\'m safe" as not sent', async () => {
   server.isReachable = false;
 
   await pressButton("I'm safe, tell my people");
+
+  expect(screen.getByText("“I'm safe” not sent yet")).toBeOnTheScreen();
+});
+
+it('offers the SMS composer on Sign-in after a 401 during a journey', async () => {
+  const app = await renderJourney();
+  app.server.setReply(ROUTES.points, buildErrorReply(401, 'unauthorized'));
+  await emitPosition(app, 0);
+
+  await pressButton(/^Text my location/);
+
+  expect(app.adapters.shareSheet.composedMessages).toMatchObject([
+    { text: expect.stringMatching(/may need help.*28\.13000/s) },
+  ]);
+});
+
+it('shows "I\'m safe" as not sent when its alert is unsent too', async () => {
+  await renderUnsentAlert();
+
+  await pressButton("I'm safe");
 
   expect(screen.getByText("“I'm safe” not sent yet")).toBeOnTheScreen();
 });

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LatLng, Place } from '../../../core/domain';
 import type { MapView } from '../../../core/interfaces/map-view.interface';
 import { AppBar, AppText, Button, Skeleton } from '../../../shared/components';
 import { useHardwareBack } from '../../../shared/hooks/use-hardware-back.hook';
-import {
-  createThemedStyles,
-  sizes,
-  spacing,
-  useTheme,
-} from '../../../shared/theme';
+import { createThemedStyles, spacing, useTheme } from '../../../shared/theme';
 import { usePinPicker } from '../hooks/use-pin-picker.hook';
 import { MapPin } from './map-pin.component';
+
+/** Fixed at three lines, because a change of height would resize the map during a drag. */
+const DESCRIPTION_HEIGHT = 66;
 
 interface PinPickerProps {
   MapView: MapView;
@@ -29,6 +27,8 @@ export function PinPicker({
 }: PinPickerProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const descriptionHeight =
+    DESCRIPTION_HEIGHT * useWindowDimensions().fontScale;
   const { colorScheme } = useTheme();
   const { place, ...picker } = usePinPicker(initialCenter);
   useHardwareBack(true, onBack);
@@ -52,7 +52,10 @@ export function PinPicker({
         <MapPin isRaised={picker.isPanning} />
       </View>
       <View style={styles.footer}>
-        <ScrollView contentContainerStyle={styles.description}>
+        <ScrollView
+          style={{ height: descriptionHeight }}
+          contentContainerStyle={styles.description}
+        >
           {picker.isLoading ? (
             <>
               <Skeleton width="55%" height={20} />
@@ -85,12 +88,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   map: { flex: 1, backgroundColor: colors.mapLand },
   footer: {
     maxHeight: '50%',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
   },
   description: {
-    minHeight: sizes.control,
+    flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.sm,
   },

@@ -1,4 +1,4 @@
-import { getDistanceM, type LatLng, type Place } from '../../../core/domain';
+import { getDistanceM, type LatLng } from '../../../core/domain';
 
 const SAME_PLACE_RADIUS_M = 15;
 

@@ -43,12 +43,15 @@ const NOTICES = [
 type Notice = (typeof NOTICES)[number];
 
 function selectNotice(state: RootState): Notice | undefined {
-  const work = selectUnsentWork(state);
-  return work
-    ? NOTICES.find(
-        ({ type }) => type === 'points' || work.commandTypes.includes(type),
-      )
-    : undefined;
+  const types = selectUnsentWork(state)?.commandTypes;
+  if (!types) {
+    return undefined;
+  }
+  // An "I'm safe" supersedes the commands before it.
+  const currentTypes = types.slice(Math.max(0, types.lastIndexOf('resolve')));
+  return NOTICES.find(
+    ({ type }) => type === 'points' || currentTypes.includes(type),
+  );
 }
 
 /** Names the most urgent unsent work, unless the screen shows it itself (`excludedTypes`). */
