@@ -1,4 +1,5 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import type { FastifyReply } from 'fastify';
 import type { ServerContext } from '../../context.ts';
 import { noContentSchema } from '../../schemas/common.schema.ts';
 import { findTileData } from './tiles.repository.ts';
@@ -13,9 +14,24 @@ import {
   tileParamsSchema,
   tileResponse,
 } from './tiles.schema.ts';
-import { getMapConfig, getMapStyle, readFont } from './tiles.service.ts';
+import {
+  getGzippedFont,
+  getGzippedStyle,
+  getMapConfig,
+} from './tiles.service.ts';
 
 const CACHE_FOR_30_DAYS = 'public, max-age=2592000, immutable';
+
+function sendGzipped(
+  reply: FastifyReply,
+  mediaType: string,
+  gzipData: Buffer,
+): FastifyReply {
+  return reply
+    .type(mediaType)
+    .header('content-encoding', 'gzip')
+    .send(gzipData);
+}
 
 export const tilesRoutes: FastifyPluginAsyncTypebox<{
   context: ServerContext;
@@ -47,7 +63,10 @@ export const tilesRoutes: FastifyPluginAsyncTypebox<{
         response: { 200: styleSchema },
       },
     },
-    request => getMapStyle(context, request.params.theme),
+    async (request, reply) => {
+      const gzipData = await getGzippedStyle(context, request.params.theme);
+      return sendGzipped(reply, 'application/json', gzipData);
+    },
   );
 
   app.get(
@@ -64,10 +83,7 @@ export const tilesRoutes: FastifyPluginAsyncTypebox<{
       const gzipData = await findTileData(context.database, request.params);
       void reply.header('cache-control', CACHE_FOR_30_DAYS);
       return gzipData
-        ? reply
-            .type(TILE_MEDIA_TYPE)
-            .header('content-encoding', 'gzip')
-            .send(gzipData)
+        ? sendGzipped(reply, TILE_MEDIA_TYPE, gzipData)
         : reply.code(204).send(null);
     },
   );
@@ -83,11 +99,9 @@ export const tilesRoutes: FastifyPluginAsyncTypebox<{
       },
     },
     async (request, reply) => {
-      const font = await readFont(request.params.name);
-      return reply
-        .type(FONT_MEDIA_TYPE)
-        .header('cache-control', CACHE_FOR_30_DAYS)
-        .send(font);
+      const gzipData = await getGzippedFont(request.params.name);
+      void reply.header('cache-control', CACHE_FOR_30_DAYS);
+      return sendGzipped(reply, FONT_MEDIA_TYPE, gzipData);
     },
   );
 };

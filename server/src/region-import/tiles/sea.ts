@@ -2,7 +2,6 @@ import { bboxClip } from '@turf/bbox-clip';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { getBoundsRing } from '../../modules/regions/bounds-ring.ts';
 import type { Bounds } from '../../modules/regions/region.types.ts';
-import { findMinimum } from '../find-minimum.ts';
 import {
   getRepresentativePosition,
   isInsideBounds,

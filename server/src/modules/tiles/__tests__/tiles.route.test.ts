@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import type { FastifyInstance } from 'fastify';
 import { describe, expect, it } from 'vitest';
 import { buildTestApp } from '../../../../test/support/test-app.ts';
 import { replaceActiveRegion } from '../../regions/region.repository.ts';
@@ -29,6 +30,11 @@ async function buildAppWithRegion() {
 async function getMapConfig(settings = {}) {
   const { app } = await buildTestApp({ settings });
   return (await app.inject('/map/config')).json();
+}
+
+async function getStyle(app: FastifyInstance, theme = 'light') {
+  const { rawPayload } = await app.inject(`/map/styles/${theme}`);
+  return JSON.parse(gunzipSync(rawPayload).toString());
 }
 
 describe('GET /map/config', () => {
@@ -79,23 +85,19 @@ describe('GET /map/styles/:theme', () => {
   it.each(['light', 'dark'])('returns a valid %s style', async theme => {
     const { app } = await buildAppWithRegion();
 
-    expect(
-      validateStyleMin((await app.inject(`/map/styles/${theme}`)).json()),
-    ).toEqual([]);
+    expect(validateStyleMin(await getStyle(app, theme))).toEqual([]);
   });
 
   it('returns a valid style before the first import', async () => {
     const { app } = await buildTestApp();
 
-    expect(
-      validateStyleMin((await app.inject('/map/styles/light')).json()),
-    ).toEqual([]);
+    expect(validateStyleMin(await getStyle(app))).toEqual([]);
   });
 
   it('credits OpenStreetMap', async () => {
     const { app } = await buildAppWithRegion();
 
-    const { sources } = (await app.inject('/map/styles/light')).json();
+    const { sources } = await getStyle(app);
 
     expect(sources.region.attribution).toContain(
       '© OpenStreetMap contributors',
@@ -105,7 +107,7 @@ describe('GET /map/styles/:theme', () => {
   it('gives each import its own tile URLs', async () => {
     const { app, region } = await buildAppWithRegion();
 
-    const { sources } = (await app.inject('/map/styles/light')).json();
+    const { sources } = await getStyle(app);
 
     expect(sources.region.tiles).toEqual([
       `https://waylight.test/map/tiles/{z}/{x}/{y}?region=${region.id}`,
@@ -114,9 +116,7 @@ describe('GET /map/styles/:theme', () => {
 
   it('names fonts that the server serves', async () => {
     const { app } = await buildAppWithRegion();
-    const fontUrls = Object.values<string>(
-      (await app.inject('/map/styles/light')).json()['font-faces'],
-    );
+    const fontUrls = Object.values<string>((await getStyle(app))['font-faces']);
 
     const responses = await Promise.all(
       fontUrls.map(url => app.inject(new URL(url).pathname)),
