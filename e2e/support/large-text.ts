@@ -43,7 +43,10 @@ export async function runWithLargeText(
           const scale = scales[fontSize] ?? defaultScale;
           const style = {
             fontSize: `calc(${fontSize} * ${scale})`,
-            lineHeight: `calc(${lineHeight} * ${scale})`,
+            lineHeight:
+              lineHeight === 'normal'
+                ? lineHeight
+                : `calc(${lineHeight} * ${scale})`,
           };
           // Unlike an inline style, an animation can be cancelled without disturbing React's styles.
           return element.animate(style, { fill: 'forwards' });

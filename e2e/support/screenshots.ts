@@ -26,18 +26,22 @@ async function waitForStableLayout(page: Page) {
   ).toHaveCount(0);
 }
 
-async function saveScreenshot(page: Page, fileName: string) {
+async function checkLayout(page: Page, name: string) {
   await waitForStableLayout(page);
-  await page.screenshot({ path: `screenshots/${fileName}.png` });
   expect
-    .soft(await findOverflowingTexts(page), `overflowing texts in ${fileName}`)
+    .soft(await findOverflowingTexts(page), `overflowing texts in ${name}`)
     .toEqual([]);
   expect
     .soft(
       await findInaccessibleControls(page),
-      `inaccessible controls in ${fileName}`,
+      `inaccessible controls in ${name}`,
     )
     .toEqual([]);
+}
+
+async function saveScreenshot(page: Page, fileName: string) {
+  await checkLayout(page, fileName);
+  await page.screenshot({ path: `screenshots/${fileName}.png` });
 }
 
 /**
@@ -55,5 +59,8 @@ export async function captureState(page: Page, name: string) {
   );
   await page.setViewportSize(SMALL_VIEWPORT);
   await saveScreenshot(page, `${name}.small`);
+  await runWithLargeText(page, () =>
+    checkLayout(page, `${name}, small with large text`),
+  );
   await page.setViewportSize(viewport);
 }

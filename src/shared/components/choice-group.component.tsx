@@ -6,7 +6,7 @@ import { AppText } from './app-text.component';
 import { Icon, type IconName } from './icon.component';
 import { Touchable } from './touchable.component';
 
-const MIN_TILE_WIDTH = 60;
+const MIN_ROW_WIDTH = 240;
 
 interface ChoiceGroupProps<Value extends string> {
   /** The accessible name. */
@@ -25,7 +25,8 @@ export function ChoiceGroup<Value extends string>({
 }: ChoiceGroupProps<Value>): ReactElement {
   const styles = useStyles();
   const { haptics } = useAdapters();
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis =
+    (MIN_ROW_WIDTH / choices.length) * useWindowDimensions().fontScale;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {choices.map(choice => {
@@ -58,6 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: spacing.xxs,
     paddingVertical: spacing.md,

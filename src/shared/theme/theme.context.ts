@@ -7,7 +7,7 @@ import {
   type ArtColors,
 } from './art-colors.theme';
 
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
 export interface Theme {
   colorScheme: ColorScheme;

@@ -53,5 +53,5 @@ export function TrustedPersonRow({
 
 const styles = StyleSheet.create({
   subtitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  subtitleText: { flex: 1 },
+  subtitleText: { flex: 1, minWidth: 0 },
 });
