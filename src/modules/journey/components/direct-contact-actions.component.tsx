@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Section } from '../../../shared/components';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsJourneyOpen } from '../store/journey.selector';
 import { CallButton } from './call-button.component';
@@ -10,9 +11,9 @@ export function DirectContactActions(): ReactElement | null {
     return null;
   }
   return (
-    <>
+    <Section label="Need help now?">
       <SmsButton kind="alert" />
       <CallButton />
-    </>
+    </Section>
   );
 }

@@ -18,6 +18,7 @@ import { createThemedStyles, radii, spacing } from '../../../shared/theme';
 import { useAppSelector } from '../../../store/hooks';
 import { useServerTime } from '../../sync/hooks/use-server-time.hook';
 import type { JourneyDetails } from '../store/journey-record';
+import { selectIsTracking } from '../store/journey.selector';
 import {
   selectPosition,
   selectProgress,
@@ -73,6 +74,7 @@ export function JourneyEta({
   const nowMs = useServerTime(REFRESH_INTERVAL_MS);
   const route = useAppSelector(selectRoute);
   const progress = useAppSelector(selectProgress);
+  const isTracking = useAppSelector(selectIsTracking);
   const gpsWarning = getGpsWarning(useAppSelector(selectPosition), nowMs);
   if (!route || !progress) {
     return null;
@@ -103,7 +105,7 @@ export function JourneyEta({
         </View>
       </View>
       <ProgressBar fraction={progress.fraction} />
-      {gpsWarning && (
+      {isTracking && gpsWarning && (
         <View style={styles.warning}>
           <Icon name="locate" size={16} color="warningText" />
           <AppText

@@ -37,9 +37,6 @@ function ProgressSummary({
   onShareLink,
 }: Pick<JourneySheetProps, 'journey' | 'onShareLink'>): ReactElement {
   const hasEveryRecipientFailed = useAppSelector(selectHasEveryRecipientFailed);
-  const hasNoRoute = useAppSelector(
-    state => selectRoute(state)?.routeGeometry.length === 0,
-  );
 
   return (
     <>
@@ -54,7 +51,19 @@ function ProgressSummary({
         />
       )}
       <SyncBanner excludedTypes={['points', 'alert']} />
+    </>
+  );
+}
+
+function JourneyNotes({ journey }: { journey: JourneyDetails }): ReactElement {
+  const hasNoRoute = useAppSelector(
+    state => selectRoute(state)?.routeGeometry.length === 0,
+  );
+
+  return (
+    <>
       {hasNoRoute && <NoRouteBanner />}
+      {isVehicleMode(journey.mode) && <VehicleRow journey={journey} />}
     </>
   );
 }
@@ -68,9 +77,7 @@ export function JourneySheet({
   const [isExpanded, setIsExpanded] = useState(false);
   const isNarrow = useIsNarrow();
   const recipients = useAppSelector(selectRecipients);
-  const vehicleRow = isVehicleMode(journey.mode) && (
-    <VehicleRow journey={journey} />
-  );
+  const hasNotesInSummary = !alert && !isNarrow;
   // While an alert is unsent, the statuses are those of an earlier message.
   const hasStatuses = !alert || alert.phase === 'sent';
   const hasRowsInSummary =
@@ -100,7 +107,7 @@ export function JourneySheet({
                 : ['location', 'preciseLocation', 'notifications']
             }
           />
-          {!alert && vehicleRow}
+          {hasNotesInSummary && <JourneyNotes journey={journey} />}
           {hasRowsInSummary && <RecipientRows recipients={recipients} />}
           {hasToggle && (
             <RecipientSummary
@@ -111,8 +118,9 @@ export function JourneySheet({
         </>
       }
     >
+      {!hasNotesInSummary && <JourneyNotes journey={journey} />}
       {hasToggle && <RecipientRows recipients={recipients} />}
-      {alert && vehicleRow}
+
       <PermissionBanners names={['backgroundLocation']} />
       <Button
         label="Share live link"

@@ -92,7 +92,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   sharing: {
     minHeight: sizes.touchTarget - 2,
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
     paddingVertical: spacing.xs,
   },
   connection: {

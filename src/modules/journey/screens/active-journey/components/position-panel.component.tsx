@@ -24,8 +24,8 @@ export function PositionPanel({
         title="No map on this phone"
         message={
           position
-            ? `Your people still see you on theirs.\n${formatCoordinates(position)} · within ${formatDistance(position.accuracyM)}`
-            : 'Your people will still see you on theirs.'
+            ? `Sharing works without it.\n${formatCoordinates(position)} · within ${formatDistance(position.accuracyM)}`
+            : 'Sharing works without it.'
         }
       />
     </ScrollView>
