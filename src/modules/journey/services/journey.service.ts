@@ -39,7 +39,7 @@ export interface JourneyService {
   dismissJourney(): Promise<void>;
   dismissRejection(): void;
   retrySync(): Promise<void>;
-  /** Opens the phone's SMS composer with the current alert, or else the arrival. */
+  /** Opens the phone's SMS composer with a request for help or, once arrived, the arrival. */
   composeFallbackSms(): Promise<void>;
 }
 

@@ -7,6 +7,7 @@ import type { RootState } from '../../../store';
 import { selectAlert, selectArrival } from '../store/delivery.selector';
 import {
   selectActiveRecipients,
+  selectIsJourneyOpen,
   selectJourney,
 } from '../store/journey.selector';
 import { selectPosition } from '../store/progress.selector';
@@ -26,13 +27,14 @@ function getMessageContent(
     timeZone: journey.timeZone,
   };
   const alert = selectAlert(state);
-  if (alert) {
+  const now = toTimestamp(nowMs);
+  if (alert || selectIsJourneyOpen(state)) {
     return {
       ...sender,
       kind: 'alert',
-      cause: alert.cause,
-      occurredAt: alert.occurredAt,
-      composedAt: toTimestamp(nowMs),
+      cause: alert?.cause ?? 'manual',
+      occurredAt: alert?.occurredAt ?? now,
+      composedAt: now,
       travellerPhoneE164: user.phoneE164,
       position: selectPosition(state),
       batteryLevel: state.tracking.batteryLevel,

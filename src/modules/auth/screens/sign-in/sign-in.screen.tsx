@@ -16,6 +16,7 @@ import {
 import { useIsNarrow } from '../../../../shared/hooks/use-is-narrow.hook';
 import { phoneNumberRules } from '../../../../shared/utils/form-rules.util';
 import { PHONE_NUMBER_PLACEHOLDER } from '../../../../shared/utils/phone-number.util';
+import { DirectContactActions } from '../../../journey/components/direct-contact-actions.component';
 import { styles } from './sign-in.style';
 import { useSignInViewModel } from './sign-in.view-model';
 
@@ -67,6 +68,7 @@ export function SignInScreen(): ReactElement {
           message="Sign in with the same number. Until then, nothing from this phone reaches your people."
         />
       )}
+      <DirectContactActions />
       <FormField
         control={control}
         name="phoneNumber"
