@@ -27,6 +27,7 @@ import {
   createJourneyService,
   type JourneyService,
 } from '../modules/journey/services/journey.service';
+import { createNotificationActionHandler } from '../modules/journey/services/notification-action.service';
 import { trustedPersonChanged } from '../modules/journey/store/journey.slice';
 import {
   createPlaceRepository,
@@ -118,12 +119,9 @@ export function createServices(adapters: Adapters): Services {
   adapters.locationTracker.onFix(runtime.handleFix);
   adapters.clock.onTick(runtime.runCycle);
   adapters.networkMonitor.onChange(runtime.handleConnectivity);
-  adapters.checkInNotifier.onAction(async action => {
-    await runtime.restoration;
-    await (action.type === 'manualAlert'
-      ? journey.sendAlert()
-      : checkIn.answerCheckIn(action.sequenceNumber, action.outcome));
-  });
+  adapters.checkInNotifier.onAction(
+    createNotificationActionHandler(context, runtime, checkIn),
+  );
 
   return {
     adapters,

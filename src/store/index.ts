@@ -36,8 +36,8 @@ import {
   type ServerClockState,
 } from '../modules/sync/store/server-clock.slice';
 import { syncSlice, type SyncState } from '../modules/sync/store/sync.slice';
+import { readWithRetries } from './read-with-retries';
 import { createSerialExecutor } from './serial-executor';
-import { readWithRetries } from './storage-faults';
 
 const STORAGE_VERSION = 1;
 

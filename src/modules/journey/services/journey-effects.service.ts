@@ -2,6 +2,7 @@ import { queryKeys } from '../../../config/query-keys';
 import { hasErrorCode } from '../../../core/api/api-error';
 import { createRingEffect } from '../../check-in/services/ring.service';
 import { selectIsOffline } from '../../sync/store/sync.selector';
+import { selectArrival } from '../store/delivery.selector';
 import {
   selectIsOpenOnServer,
   selectIsTracking,
@@ -9,7 +10,7 @@ import {
 import { coordinatesErased } from '../store/tracking.slice';
 import type { JourneyContext } from './journey-context';
 import { createNoticeEffects } from './notices.service';
-import { createStateEffect } from './state-effect.service';
+import { createStateEffect, type StateEffect } from './state-effect.service';
 
 /** Keeps the tracker, the notifications and the stored coordinates in line with the journey's state. */
 interface JourneyEffects {
@@ -20,18 +21,34 @@ interface JourneyEffects {
   markTrackerOutdated(): void;
 }
 
-export function createJourneyEffects(context: JourneyContext): JourneyEffects {
-  const { store, saveState, pointQueue, queryClient } = context;
-  const { locationTracker } = context.adapters;
+function createTrackerEffect(
+  context: JourneyContext,
+  flushQueue: () => Promise<void>,
+): StateEffect {
+  const { store, adapters } = context;
+  return createStateEffect(context, selectIsTracking, async isTracking => {
+    if (isTracking) {
+      return adapters.locationTracker.startTracking();
+    }
+    // An automatic arrival occurs in the background. There, once tracking stops,
+    // the system can block the app's requests and refuse to start tracking again.
+    const arrival = selectArrival(store.getState());
+    if (arrival?.isAutomatic && arrival.delivery === 'sending') {
+      await flushQueue();
+    }
+    if (!selectIsTracking(store.getState())) {
+      await adapters.locationTracker.stopTracking();
+    }
+  });
+}
 
-  const trackerEffect = createStateEffect(
-    context,
-    selectIsTracking,
-    isTracking =>
-      isTracking
-        ? locationTracker.startTracking()
-        : locationTracker.stopTracking(),
-  );
+export function createJourneyEffects(
+  context: JourneyContext,
+  flushQueue: () => Promise<void>,
+): JourneyEffects {
+  const { store, saveState, pointQueue, queryClient } = context;
+
+  const trackerEffect = createTrackerEffect(context, flushQueue);
   const retentionEffect = createStateEffect(
     context,
     selectIsOpenOnServer,

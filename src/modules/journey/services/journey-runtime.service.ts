@@ -37,12 +37,12 @@ export interface JourneyRuntime {
 
 export function createJourneyRuntime(context: JourneyContext): JourneyRuntime {
   const { adapters, store, pointQueue } = context;
-  const effects = createJourneyEffects(context);
   const scheduler = createRequestScheduler(context);
   const syncQueue = createSyncQueue(context, {
     getNextRequest: scheduler.getNextRequest,
     afterRequest: () => void applyState(),
   });
+  const effects = createJourneyEffects(context, syncQueue.flushQueue);
   const pushSocket = createPushSocket(adapters, {
     getToken: context.getToken,
     onJourneyChange() {
@@ -78,13 +78,13 @@ export function createJourneyRuntime(context: JourneyContext): JourneyRuntime {
 
   async function runCycle(): Promise<void> {
     await restoration;
-    await Promise.all([
+    const [hasDeferredDeadlines] = await Promise.all([
       clockJumpGuard.verifyTime(),
       applyState(),
       syncQueue.flushQueue(),
     ]);
-    // Waits for the effects of the last reply.
-    await applyState();
+    // Either call also waits for the effects of the last reply.
+    await (hasDeferredDeadlines ? runCycle() : applyState());
   }
 
   function reconcileJourney(): Promise<void> {

@@ -36,6 +36,12 @@ export function enqueueCommand(
         ),
     );
   }
+  if (isAlertCommand(command)) {
+    // Sent first, an automatic arrival would end the journey and void the alert.
+    record.commands = record.commands.filter(
+      queued => !(queued.type === 'arrive' && queued.isAutomatic),
+    );
+  }
   record.commands.push(command);
   record.rejectedCheckIn = null;
   record.isDismissed = false;

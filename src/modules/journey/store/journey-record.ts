@@ -33,6 +33,8 @@ export interface JourneyRecord {
   confirmed: ConfirmedStatus;
   /** Another phone reports the position, so this one neither tracks nor runs the rules. */
   isTrackedElsewhere: boolean;
+  /** Recipients whom this phone revoked. A status that was in flight still lists them. */
+  revokedRecipientIds: string[];
   /** Oldest first. */
   commands: QueuedCommand[];
   /** A check-in that the server refused to open. It still rings. */
@@ -115,6 +117,7 @@ export function createJourneyRecord(journey: Journey): JourneyRecord {
     },
     confirmed: extractConfirmedStatus(journey),
     isTrackedElsewhere: journey.hasPosition,
+    revokedRecipientIds: [],
     commands: [],
     rejectedCheckIn: null,
     rejectedAlert: null,

@@ -68,7 +68,10 @@ export function selectIsOpenOnServer({ journey }: RootState): boolean {
 /** Without people who were removed. */
 export const selectRecipients = createStableSelector(
   [selectJourneyRecord],
-  (record): JourneyRecipient[] => record?.confirmed.recipients ?? [],
+  (record): JourneyRecipient[] =>
+    record?.confirmed.recipients.filter(
+      ({ id }) => !record.revokedRecipientIds.includes(id),
+    ) ?? [],
 );
 
 /** The recipients who have not opted out: those to count, text or call. */

@@ -75,11 +75,13 @@ export const journeySlice = createSlice({
     ),
     /** Mirrors the server's revocation, in case the phone goes offline before the next status. */
     trustedPersonChanged: createRecordReducer(
-      ({ confirmed }, person: { id: string; phoneE164: string | null }) => {
-        confirmed.recipients = confirmed.recipients.filter(
-          ({ trustedPersonId, phoneE164 }) =>
-            trustedPersonId !== person.id || phoneE164 === person.phoneE164,
+      (record, person: { id: string; phoneE164: string | null }) => {
+        const recipient = record.confirmed.recipients.find(
+          ({ trustedPersonId }) => trustedPersonId === person.id,
         );
+        if (recipient && recipient.phoneE164 !== person.phoneE164) {
+          record.revokedRecipientIds.push(recipient.id);
+        }
       },
     ),
     updateShown: createRecordReducer((record, key: string) => {

@@ -9,7 +9,8 @@ const CLOCK_JUMP_MS = 120_000;
  * that a changed clock rings no false check-in.
  */
 interface ClockJumpGuard {
-  verifyTime(): Promise<void>;
+  /** Resolves with true if the deadlines had to wait. */
+  verifyTime(): Promise<boolean>;
   isTimeUnverified(): boolean;
 }
 
@@ -17,7 +18,8 @@ export function createClockJumpGuard(
   clock: Clock,
   fetchServerTime: () => Promise<void>,
 ): ClockJumpGuard {
-  let lastEventAtMs = clock.getTimeMs();
+  // The clock can also have changed before this process started.
+  let lastEventAtMs = -Infinity;
   let isUnverified = false;
   return {
     isTimeUnverified: () => isUnverified,
@@ -28,6 +30,7 @@ export function createClockJumpGuard(
         isUnverified = true;
         await fetchServerTime().finally(() => (isUnverified = false));
       }
+      return hasJumped;
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { LocationPoint } from '../../../core/domain';
 import type { Adapters } from '../../../core/interfaces/adapters.interface';
 import { createSerialExecutor } from '../../../store/serial-executor';
-import { readWithRetries } from '../../../store/storage-faults';
+import { readWithRetries } from '../../../store/read-with-retries';
 
 const KEY_PREFIX = 'pointQueue:v1:';
 const CHUNK_SIZE = 25;

@@ -1,5 +1,5 @@
 import { ApiError } from '../../../core/api/api-error';
-import { waitForTick } from '../../../store/storage-faults';
+import { waitForTick } from '../../../core/wait-for-tick';
 import { selectUser } from '../../auth/store/session.selector';
 import type { JourneyContext } from '../../journey/services/journey-context';
 import {

@@ -90,6 +90,30 @@ describe('manual alert', () => {
     ]);
   });
 
+  it('keeps the background task of its notification action alive until it is shown as not sent', async () => {
+    const app = await buildTestJourney();
+    await setOnline(app, false);
+    const titlesAtTaskEnd = app.adapters.checkInNotifier
+      .emitAction({ type: 'manualAlert' })
+      .then(() => getUpdateTitles(app));
+    await jest.advanceTimersByTimeAsync(0);
+
+    await app.adapters.clock.advanceTime(5000);
+
+    expect(await titlesAtTaskEnd).toEqual(['Alert not sent yet']);
+  });
+
+  it('replaces an unsent automatic arrival', async () => {
+    const app = await buildTestJourney();
+    await setOnline(app, false);
+    await repeatFix(app, MINUTE_MS, DESTINATION);
+    await app.services.journey.sendAlert();
+
+    await setOnline(app, true);
+
+    expect(app.api.journey.state).toBe('escalated');
+  });
+
   it('is sent although storage is full', async () => {
     const app = await buildTestJourney();
     jest

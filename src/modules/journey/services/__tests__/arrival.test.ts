@@ -14,7 +14,10 @@ import {
 } from '../../../../../test/factories/simulation';
 import { buildUser } from '../../../../../test/factories/user.factory';
 import { START_TIME_MS } from '../../../../../test/fakes/fake-clock';
-import { buildErrorReply } from '../../../../../test/fakes/fake-server';
+import {
+  buildErrorReply,
+  type RequestHandler,
+} from '../../../../../test/fakes/fake-server';
 import { HOUR_MS, MINUTE_MS, toTimestamp } from '../../../../core/domain';
 import { selectArrival } from '../../store/delivery.selector';
 import { selectJourneyState } from '../../store/journey.selector';
@@ -132,6 +135,48 @@ describe('automatic arrival', () => {
       expect(getUpdateTitles(app)).toEqual([expectedTitle]);
     },
   );
+
+  it('is sent while the tracker still runs', async () => {
+    const app = await buildTestJourney();
+    const trackingStates: boolean[] = [];
+    const handleArrival: RequestHandler = app.server.setReply(
+      ROUTES.arrive,
+      request => {
+        trackingStates.push(app.adapters.locationTracker.isTracking);
+        return handleArrival(request);
+      },
+    );
+
+    await repeatFix(app, MINUTE_MS, DESTINATION);
+
+    expect(trackingStates).toEqual([true]);
+  });
+
+  it.each([true, false])(
+    'stops the tracker after one attempt, with a connection: %s',
+    async isOnline => {
+      const app = await buildTestJourney();
+      await setOnline(app, isOnline);
+
+      await repeatFix(app, MINUTE_MS, DESTINATION);
+
+      expect(app.adapters.locationTracker.isTracking).toBe(false);
+    },
+  );
+
+  it('that the server refuses never stops the tracker', async () => {
+    const app = await buildTestJourney();
+    await repeatFix(app, 45_000, DESTINATION);
+    app.api.applyCommand({ type: 'noSignal' });
+    const stopTracking = jest.spyOn(
+      app.adapters.locationTracker,
+      'stopTracking',
+    );
+
+    await emitFix(app, 15_000, DESTINATION);
+
+    expect(stopTracking).not.toHaveBeenCalled();
+  });
 
   it('that the server detected stops tracking', async () => {
     const app = await buildTestJourney();

@@ -96,6 +96,22 @@ describe('SMS composer', () => {
     ]);
   });
 
+  it('omits a deleted person whom a late status still lists', async () => {
+    const app = await buildTestJourney();
+    app.server.setReply(
+      'DELETE /trusted-people/person-Mum',
+      new StatusReply(204),
+    );
+    await app.services.repositories.trustedPeople.deletePerson('person-Mum');
+    await app.services.journey.retrySync();
+
+    await app.services.journey.composeFallbackSms();
+
+    expect(app.adapters.shareSheet.composedMessages).toMatchObject([
+      { phoneNumbers: ['+447700900202'] },
+    ]);
+  });
+
   it('omits a person who was deleted just before the phone went offline', async () => {
     const app = await buildTestJourney();
     app.server.setReply(

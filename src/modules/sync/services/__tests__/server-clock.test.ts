@@ -59,6 +59,15 @@ describe.each([HOUR_MS, -HOUR_MS, 400 * DAY_MS])(
       expect(app.adapters.checkInNotifier.startedRings).toEqual([]);
     });
 
+    it('keeps the journey active when the error appears while the app is closed', async () => {
+      const previousApp = await buildJourneyWithClockError(0);
+      previousApp.adapters.clock.setTimeMs(START_TIME_MS + clockErrorMs);
+
+      const app = await relaunchApp(previousApp);
+
+      expect(app.api.journey.state).toBe('active');
+    });
+
     it('keeps sampling when the error appears during the journey', async () => {
       const app = await buildJourneyWithClockError(0);
       await emitFix(app, 0);

@@ -1,21 +1,7 @@
 import type { Clock } from '../core/interfaces/clock.interface';
+import { waitForTick } from '../core/wait-for-tick';
 
 const MAX_READ_RETRY_COUNT = 10;
-
-/** Resolves at the next tick, or earlier if `operation` settles. */
-export function waitForTick(
-  clock: Clock,
-  operation?: Promise<void>,
-): Promise<void> {
-  return new Promise(resolve => {
-    const unsubscribe = clock.onTick(stopWaiting);
-    function stopWaiting(): void {
-      unsubscribe();
-      resolve();
-    }
-    operation?.then(stopWaiting, stopWaiting);
-  });
-}
 
 /**
  * Repeats a failed read on each of the next ticks. An app that starts without
