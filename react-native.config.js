@@ -16,7 +16,9 @@ const firebase = {
 };
 
 module.exports = {
-  project: { ios: { automaticPodsInstallation: true } },
+  // The `preios` script installs the pods. In a fresh clone the CLI's own installation
+  // fails: it skips codegen, and sets RCT_NEW_ARCH_ENABLED=0, which Firebase refuses.
+  project: { ios: { automaticPodsInstallation: false } },
   dependencies: {
     '@react-native-firebase/app': firebase,
     '@react-native-firebase/crashlytics': firebase,
