@@ -53,6 +53,12 @@ it('leaves the camera off in the background', () => {
   expect(screen.root.props.isActive).toBe(false);
 });
 
+it('needs no accelerometer for its orientation', () => {
+  renderPreview();
+
+  expect(screen.root.props.orientationSource).toBe('interface');
+});
+
 it('is ready once the session starts', () => {
   const { onReady } = renderPreview();
 

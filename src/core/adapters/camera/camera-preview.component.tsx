@@ -37,6 +37,8 @@ export function CameraPreview({
       device="front"
       isActive={isForeground}
       outputs={[photoOutput]}
+      // The default, "device", throws without an accelerometer, as in the iOS simulator.
+      orientationSource="interface"
       resizeMode="cover"
       // Android's default SurfaceView ignores the rounded corners of its parent.
       implementationMode="compatible"
