@@ -1,5 +1,9 @@
 import { PLATFORMS } from '../../../../test/native/native-environment';
-import { NOTIFICATION_EVENT, setUpNotifier } from './check-in-notifier.support';
+import {
+  EVENT_TYPES,
+  NOTIFICATION_EVENT,
+  setUpNotifier,
+} from './check-in-notifier.support';
 
 const CONTENT = { title: 'Sharing location with 2 people', body: 'On the way' };
 
@@ -81,6 +85,38 @@ describe.each(PLATFORMS)('notices on %s', platform => {
     await notifier.cancelNoSignalWarning();
 
     expect(notifee.listScheduled()).toEqual([]);
+  });
+});
+
+describe('an opened sharing notice on iOS', () => {
+  async function openSharingNotice() {
+    const { notifier, notifee, emitNativeEvent } = setUpNotifier('ios');
+    await notifier.showSharingNotice(CONTENT);
+    const [notification] = notifee.listDisplayed();
+    await notifee.cancelDisplayedNotification(notification!.id!);
+    const emitPressEvent = () =>
+      emitNativeEvent(NOTIFICATION_EVENT, {
+        type: EVENT_TYPES.press,
+        detail: { notification },
+      });
+    return { notifier, notifee, emitPressEvent };
+  }
+
+  it('is displayed again', async () => {
+    const { notifee, emitPressEvent } = await openSharingNotice();
+
+    await emitPressEvent();
+
+    expect(notifee.listDisplayed()).toMatchObject([CONTENT]);
+  });
+
+  it('stays removed once sharing has ended', async () => {
+    const { notifier, notifee, emitPressEvent } = await openSharingNotice();
+    await notifier.hideSharingNotice();
+
+    await emitPressEvent();
+
+    expect(notifee.listDisplayed()).toEqual([]);
   });
 });
 

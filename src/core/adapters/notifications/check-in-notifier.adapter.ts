@@ -1,6 +1,7 @@
 import notifee, {
   AlarmType,
   type Event,
+  EventType,
   type Notification,
   TriggerType,
 } from '@notifee/react-native';
@@ -104,13 +105,23 @@ function stopRing(): Promise<void> {
   return cancelRingNotifications();
 }
 
+function isSharingNoticePress({ type, detail }: Event): boolean {
+  return (
+    type === EventType.PRESS && detail.notification?.id === SHARING_NOTICE_ID
+  );
+}
+
 export function createCheckInNotifier(): CheckInNotifier {
   const actionListeners = createListenerSet<NotificationAction>();
+  let sharingNotice: Notification | null = null;
 
   async function handleEvent(event: Event): Promise<void> {
     const action = convertToAction(event);
     if (action) {
       await actionListeners.emitEvent(action);
+    } else if (sharingNotice && isSharingNoticePress(event)) {
+      // iOS removes a notification that the user opens, and with it "Alert my people".
+      await showNotification(SHARING_NOTICE_ID, sharingNotice);
     }
   }
 
@@ -121,9 +132,14 @@ export function createCheckInNotifier(): CheckInNotifier {
     startRing,
     stopRing,
     onAction: actionListeners.subscribe,
-    showSharingNotice: content =>
-      showNotification(SHARING_NOTICE_ID, buildSharingNotice(content)),
-    hideSharingNotice: () => notifee.cancelNotification(SHARING_NOTICE_ID),
+    showSharingNotice(content) {
+      sharingNotice = buildSharingNotice(content);
+      return showNotification(SHARING_NOTICE_ID, sharingNotice);
+    },
+    hideSharingNotice() {
+      sharingNotice = null;
+      return notifee.cancelNotification(SHARING_NOTICE_ID);
+    },
     showJourneyUpdate: content =>
       showNotification(JOURNEY_UPDATE_ID, buildJourneyUpdate(content)),
     async scheduleNoSignalWarning(content, delayMs) {

@@ -69,8 +69,8 @@ export function buildRing(
       loopSound: true,
       ongoing: true,
       autoCancel: false,
-      lightUpScreen: true,
       timeoutAfter: Math.ceil(ring.timeoutMs),
+      // The activity turns the screen on. `lightUpScreen` would acquire wake locks that notifee never releases.
       ...(isFullScreen && { fullScreenAction: OPEN_APP_ACTION }),
     },
     ios: {
