@@ -8,7 +8,10 @@ declare const HermesInternal: {
   }): void;
 };
 
-/** Null in a build without a Firebase configuration file, which does not link Crashlytics. */
+/**
+ * Null in a build without a Firebase configuration file, which does not link Crashlytics.
+ * It must run while `index.js` loads: later, Metro treats a failed `require` as fatal.
+ */
 function loadCrashlytics(): ((error: Error) => void) | null {
   try {
     const {
