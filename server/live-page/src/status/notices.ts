@@ -44,9 +44,10 @@ function describePositionProblem(journey: OpenShareState): Notice | null {
     kind: 'stalePosition',
     tone: 'warning',
     title: `No new location since ${formatJourneyTime(position.recordedAt, timeZone)}`,
-    text: alert
-      ? `${name} may have moved since then.`
-      : `${name}'s phone may be out of signal. After ${NO_SIGNAL_TIMEOUT_MS / MINUTE_MS} minutes we'll message their trusted people.`,
+    text:
+      journey.state !== 'active'
+        ? `${name} may have moved since then.`
+        : `${name}'s phone may be out of signal. After ${NO_SIGNAL_TIMEOUT_MS / MINUTE_MS} minutes we'll message their trusted people.`,
   };
 }
 

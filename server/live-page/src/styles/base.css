@@ -8,6 +8,7 @@ body {
   color: var(--text-primary);
   word-spacing: 0.05em;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
   -webkit-text-size-adjust: 100%;
   -webkit-tap-highlight-color: transparent;
 }

@@ -24,7 +24,6 @@
 
 .status-detail {
   color: var(--text-secondary);
-  text-wrap: pretty;
 }
 
 .badge {
