@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { buildJourney } from '../../../../test/factories/journey.factory';
 import {
   buildFix,
@@ -11,6 +12,9 @@ import {
 } from '../../../../test/factories/services.factory';
 import { renderApp } from '../../../../test/render';
 import type { Journey } from '../../../core/api/api.types';
+
+// React Native's Jest preset reports fontScale 2, which selects the narrow layouts.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 /** Starts a journey and renders the app, which opens on it. */
 export async function renderJourney(

@@ -53,9 +53,13 @@ export function CheckInScreen({
       <CountdownRing
         remainingS={remainingS}
         isUrgent={isUrgent}
-        size={isShortScreen ? 156 : 256}
+        size={isShortScreen ? 148 : 256}
       />
-      <AppText role="heading" variant="hero" align="center">
+      <AppText
+        role="heading"
+        variant={isShortScreen ? 'display' : 'hero'}
+        align="center"
+      >
         {QUESTION}
       </AppText>
       <View style={styles.explanation}>
