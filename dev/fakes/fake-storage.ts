@@ -28,10 +28,6 @@ export function createFakeKeyValueStorage(): KeyValueStorage {
       Object.fromEntries(
         keys.map(key => [key, localStorage.getItem(KEY_PREFIX + key)]),
       ),
-    setMany: async entries =>
-      Object.entries(entries).forEach(([key, value]) =>
-        localStorage.setItem(KEY_PREFIX + key, value),
-      ),
     removeMany: async keys =>
       keys.forEach(key => localStorage.removeItem(KEY_PREFIX + key)),
   };

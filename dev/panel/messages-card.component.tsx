@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { formatPhoneNumber, MESSAGE_STATUSES } from '../../src/core/domain';
+import { CHANNEL_DESCRIPTIONS } from '../../src/shared/constants/channels.constant';
 import type { DevApi, RecordedMessage } from '../dev-api';
 import { PanelCard } from './controls.component';
 
 const POLL_INTERVAL_MS = 1000;
 const MAX_MESSAGE_COUNT = 30;
-const CHANNEL_LABELS = { whatsapp: 'WhatsApp', sms: 'SMS' };
 
 function LinkedText({ text }: { text: string }): ReactElement {
   // With one capture group, split() puts the links at the odd indexes.
@@ -36,7 +36,7 @@ function Message({
   return (
     <article className="bubble" data-kind={kind}>
       <strong>
-        {CHANNEL_LABELS[channel]} to {formatPhoneNumber(to)}
+        {CHANNEL_DESCRIPTIONS[channel].label} to {formatPhoneNumber(to)}
       </strong>
       <LinkedText text={text} />
       {kind !== 'signInCode' && (

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Simulator } from '../simulator/simulator';
-import { type Movement, useSimulatorState } from '../simulator/simulator.store';
+import {
+  BATTERY_LEVELS,
+  type Movement,
+  useSimulatorState,
+} from '../simulator/simulator.store';
 import { Checkbox, PanelCard, SegmentedControl } from './controls.component';
 
 const MOVEMENTS: [Movement, string][] = [
@@ -9,8 +13,6 @@ const MOVEMENTS: [Movement, string][] = [
   ['leaveRoute', 'Leave the route'],
 ];
 const CLOCK_SPEEDS = [1, 10, 60, 300];
-const LOW_BATTERY_LEVEL = 0.12;
-const NORMAL_BATTERY_LEVEL = 0.64;
 
 export function SimulatorCard({
   simulator: { store, skipTime },
@@ -49,12 +51,12 @@ export function SimulatorCard({
         />
         <Checkbox
           label="Low battery"
-          isChecked={state.batteryLevel === LOW_BATTERY_LEVEL}
+          isChecked={state.batteryLevel === BATTERY_LEVELS.low}
           onChange={isChecked =>
             store.update({
               batteryLevel: isChecked
-                ? LOW_BATTERY_LEVEL
-                : NORMAL_BATTERY_LEVEL,
+                ? BATTERY_LEVELS.low
+                : BATTERY_LEVELS.normal,
             })
           }
         />

@@ -17,6 +17,8 @@ import type { Unsubscribe } from '../../src/core/interfaces/subscription.interfa
 
 export const SIMULATOR_STORAGE_KEY = 'preview.simulator';
 
+export const BATTERY_LEVELS = { low: 0.12, normal: 0.64 };
+
 export type Movement = 'followRoute' | 'standStill' | 'leaveRoute';
 
 /** The simulated phone and its surroundings. It survives a reload. */
@@ -24,7 +26,7 @@ export interface SimulatorState {
   /** The centre of the server's region. */
   startLocation: LatLng;
   position: LatLng;
-  /** Progress along the route, which tells apart two passes of one street. */
+  /** Progress along the route, which distinguishes two passes of one street. */
   travelledM: number;
   movement: Movement;
   hasGps: boolean;
@@ -32,7 +34,7 @@ export interface SimulatorState {
   /** Simulated seconds per real second. */
   clockSpeed: number;
   batteryLevel: number;
-  /** False stands for an Android build without a Maps key. Read at launch. */
+  /** False simulates an Android build without a Maps key. Read at launch. */
   hasMap: boolean;
   permissions: PermissionStatuses;
   /** The user's answer to the next permission prompt. */
@@ -74,7 +76,7 @@ export function createSimulatorStore(startLocation: LatLng): SimulatorStore {
     hasGps: true,
     isOnline: true,
     clockSpeed: 1,
-    batteryLevel: 0.64,
+    batteryLevel: BATTERY_LEVELS.normal,
     hasMap: true,
     permissions: {
       location: 'granted',

@@ -5,7 +5,7 @@ import type { LocationFix } from '../../src/core/interfaces/location-tracker.int
 import {
   createListenerSet,
   type ListenerSet,
-} from '../../src/core/listener-set';
+} from '../../src/core/utils/listener-set.util';
 import type { DevApi } from '../dev-api';
 import { createFix, type SimulatedJourney, simulateMovement } from './movement';
 import type { SimulatorStore } from './simulator.store';

@@ -21,7 +21,7 @@ import {
   createJourneyRepository,
   type JourneyRepository,
 } from '../modules/journey/repositories/journey.repository';
-import type { JourneyContext } from '../modules/journey/services/journey-context';
+import type { JourneyContext } from '../modules/journey/services/journey-context.interface';
 import { createJourneyRuntime } from '../modules/journey/services/journey-runtime.service';
 import {
   createJourneyService,

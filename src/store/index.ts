@@ -1,11 +1,10 @@
 import {
   combineReducers,
   configureStore,
-  type Reducer,
   type Store,
   Tuple,
 } from '@reduxjs/toolkit';
-import { persistReducer, persistStore } from 'redux-persist';
+import { persistStore } from 'redux-persist';
 import type { Adapters } from '../core/interfaces/adapters.interface';
 import {
   sessionSlice,
@@ -36,10 +35,7 @@ import {
   type ServerClockState,
 } from '../modules/sync/store/server-clock.slice';
 import { syncSlice, type SyncState } from '../modules/sync/store/sync.slice';
-import { readWithRetries } from './read-with-retries';
-import { createSerialExecutor } from './serial-executor';
-
-const STORAGE_VERSION = 1;
+import { createSlicePersister } from './slice-persister.util';
 
 export interface RootState {
   session: SessionState;
@@ -61,44 +57,8 @@ interface PersistentStore {
   saveState(): Promise<void>;
 }
 
-export function createPersistentStore({
-  keyValueStorage,
-  clock,
-  crashReporter,
-}: Adapters): PersistentStore {
-  const runSerially = createSerialExecutor();
-  const storage = {
-    getItem: (key: string) =>
-      readWithRetries(clock, () => keyValueStorage.getItem(key)).catch(error =>
-        crashReporter.reportError(error),
-      ),
-    setItem: (key: string, value: string) =>
-      runSerially(() => keyValueStorage.setItem(key, value)),
-    removeItem: (key: string) =>
-      runSerially(() => keyValueStorage.removeItem(key)),
-  };
-
-  /** Each slice has its own key, so that a new point does not rewrite the route. */
-  function persistSlice<State>({
-    name,
-    reducer,
-  }: {
-    name: string;
-    reducer: Reducer<State>;
-  }): ReturnType<typeof persistReducer<State>> {
-    return persistReducer(
-      {
-        key: name,
-        version: STORAGE_VERSION,
-        storage,
-        // With a timeout, a slow read would replace the stored journey with an empty state.
-        timeout: 0,
-        writeFailHandler: error => crashReporter.reportError(error),
-      },
-      reducer,
-    );
-  }
-
+export function createPersistentStore(adapters: Adapters): PersistentStore {
+  const persistSlice = createSlicePersister(adapters);
   const store = configureStore({
     reducer: combineReducers({
       session: persistSlice(sessionSlice),

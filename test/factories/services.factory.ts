@@ -42,6 +42,16 @@ export async function buildTestApp({
   return app;
 }
 
+/** Opens `journey` on the server only. The app finds it at its next reconciliation. */
+export function openJourneyOnServer(
+  { adapters, server }: TestApp,
+  journey: Journey = buildJourney(),
+  serverClock = adapters.clock,
+): FakeJourneyApi {
+  server.setReply('GET /journeys/current', journey);
+  return serveJourney(server, serverClock, journey);
+}
+
 /** Starts `journey` through the real service, against a fake API. */
 export async function startTestJourney(
   { services, adapters, server }: TestApp,

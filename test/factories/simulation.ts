@@ -1,16 +1,21 @@
 import { createServices } from '../../src/app/create-services';
 import type { Journey } from '../../src/core/api/api.types';
-import { SAMPLING_INTERVAL_MS, STOP_DURATION_MS } from '../../src/core/domain';
+import {
+  SAMPLING_INTERVAL_MS,
+  STOP_DURATION_MS,
+  toTimestamp,
+} from '../../src/core/domain';
 import type { LocationFix } from '../../src/core/interfaces/location-tracker.interface';
 import type { RootState } from '../../src/store';
 import { createFakeAdapters } from '../fakes/fake-adapters';
-import { type FakeJourneyApi, serveJourney } from '../fakes/fake-journey-api';
+import type { FakeJourneyApi } from '../fakes/fake-journey-api';
 import type { RequestHandler } from '../fakes/fake-server';
 import { createFakeKeyValueStorage } from '../fakes/fake-storage';
 import { buildJourney } from './journey.factory';
 import { buildFix, getPosition, ROUTE_LENGTH_M } from './location.factory';
 import {
   buildTestApp,
+  openJourneyOnServer,
   startTestJourney,
   type TestApp,
 } from './services.factory';
@@ -42,9 +47,7 @@ export async function buildTestJourney(
 /** An app that has found an open journey for which another phone has uploaded a position. */
 export async function buildSecondPhone(): Promise<TestJourney> {
   const app = await buildTestApp();
-  const journey = buildJourney({ hasPosition: true });
-  const api = serveJourney(app.server, app.adapters.clock, journey);
-  app.server.setReply('GET /journeys/current', journey);
+  const api = openJourneyOnServer(app, buildJourney({ hasPosition: true }));
   await app.services.journey.retrySync();
   return { ...app, api };
 }
@@ -96,6 +99,22 @@ export async function repeatFix(
 
 export function triggerStopCheckIn(app: TestApp): Promise<void> {
   return repeatFix(app, STOP_DURATION_MS.walk);
+}
+
+export function openCheckInOnServer({ api, adapters }: TestJourney): void {
+  api.applyCommand({
+    type: 'checkIn',
+    outcome: 'pending',
+    sequenceNumber: 1,
+    occurredAt: toTimestamp(adapters.clock.getTimeMs()),
+  });
+}
+
+export function cancelJourneyOnServer({ api, adapters }: TestJourney): void {
+  api.applyCommand({
+    type: 'cancel',
+    occurredAt: toTimestamp(adapters.clock.getTimeMs()),
+  });
 }
 
 /** Also empties the request log, so that it holds only what follows the change. */
@@ -172,6 +191,8 @@ export async function buildRingingJourney({
 export async function buildBacklog(pointCount: number): Promise<TestJourney> {
   const app = await buildTestJourney({ mode: 'transit' });
   await setOnline(app, false);
-  await repeatFix(app, (pointCount - 1) * 15_000, { accuracyM: 500 });
+  await repeatFix(app, (pointCount - 1) * SAMPLING_INTERVAL_MS, {
+    accuracyM: 500,
+  });
   return app;
 }

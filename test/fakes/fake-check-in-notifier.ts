@@ -4,7 +4,7 @@ import type {
   NotificationAction,
   NotificationContent,
 } from '../../src/core/interfaces/check-in-notifier.interface';
-import { createListenerSet } from '../../src/core/listener-set';
+import { createListenerSet } from '../../src/core/utils/listener-set.util';
 
 export interface FakeCheckInNotifier extends CheckInNotifier {
   activeRing: CheckInRing | null;

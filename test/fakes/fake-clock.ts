@@ -1,5 +1,5 @@
 import type { Clock } from '../../src/core/interfaces/clock.interface';
-import { createListenerSet } from '../../src/core/listener-set';
+import { createListenerSet } from '../../src/core/utils/listener-set.util';
 
 export const START_TIME_MS = Date.parse('2027-01-08T23:30:00Z');
 
@@ -12,9 +12,9 @@ export interface FakeClock extends Clock {
   advanceTime(durationMs: number): Promise<void>;
 }
 
-export function createFakeClock(initialTimeMs = START_TIME_MS): FakeClock {
+export function createFakeClock(): FakeClock {
   let tickListeners = createListenerSet();
-  let currentTimeMs = initialTimeMs;
+  let currentTimeMs = START_TIME_MS;
   return {
     getTimeMs: () => currentTimeMs,
     onTick: listener => tickListeners.subscribe(listener),

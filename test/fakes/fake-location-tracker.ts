@@ -2,7 +2,7 @@ import type {
   LocationFix,
   LocationTracker,
 } from '../../src/core/interfaces/location-tracker.interface';
-import { createListenerSet } from '../../src/core/listener-set';
+import { createListenerSet } from '../../src/core/utils/listener-set.util';
 
 export interface FakeLocationTracker extends LocationTracker {
   isTracking: boolean;
@@ -13,7 +13,7 @@ export interface FakeLocationTracker extends LocationTracker {
 }
 
 export function createFakeLocationTracker(
-  currentFix: LocationFix | null = null,
+  currentFix: LocationFix,
 ): FakeLocationTracker {
   const fixListeners = createListenerSet<LocationFix>();
   const tracker: FakeLocationTracker = {

@@ -1,5 +1,5 @@
 import type { NetworkMonitor } from '../../src/core/interfaces/network-monitor.interface';
-import { createListenerSet } from '../../src/core/listener-set';
+import { createListenerSet } from '../../src/core/utils/listener-set.util';
 
 export interface FakeNetworkMonitor extends NetworkMonitor {
   isConnected: boolean;

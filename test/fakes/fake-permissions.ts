@@ -13,9 +13,7 @@ export interface FakePermissions extends Permissions {
   openedSettings: PermissionName[];
 }
 
-export function createFakePermissions(
-  initialStatuses: Partial<PermissionStatuses> = {},
-): FakePermissions {
+export function createFakePermissions(): FakePermissions {
   const permissions: FakePermissions = {
     statuses: {
       location: 'granted',
@@ -24,7 +22,6 @@ export function createFakePermissions(
       notifications: 'granted',
       fullScreenAlerts: 'granted',
       camera: 'granted',
-      ...initialStatuses,
     },
     promptAnswers: {},
     requestedNames: [],

@@ -34,11 +34,6 @@ export function createFakeKeyValueStorage(
     async setItem(key, value) {
       entries.set(key, value);
     },
-    async setMany(newEntries) {
-      Object.entries(newEntries).forEach(([key, value]) =>
-        entries.set(key, value),
-      );
-    },
     async removeItem(key) {
       entries.delete(key);
     },
@@ -49,10 +44,8 @@ export function createFakeKeyValueStorage(
   return storage;
 }
 
-export function createFakeSecureStorage(
-  initialToken: string | null = null,
-): SecureStorage {
-  let storedToken = initialToken;
+export function createFakeSecureStorage(): SecureStorage {
+  let storedToken: string | null = null;
   return {
     getToken: async () => storedToken,
     async setToken(token) {

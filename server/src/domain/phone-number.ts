@@ -15,7 +15,7 @@ const ERROR_MESSAGES = {
 
 type PhoneNumberErrorCause = keyof typeof ERROR_MESSAGES;
 
-export type PhoneNumberResult =
+type PhoneNumberResult =
   | {
       isValid: true;
       phoneE164: string;

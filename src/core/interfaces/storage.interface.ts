@@ -5,8 +5,6 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  /** Writes all entries in one transaction. */
-  setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }
 

@@ -57,7 +57,7 @@ export function restartDetection(
   };
 }
 
-/** A fix cached before the start says nothing about the time since then. */
+/** True if `latestPoint` predates the start and is too old for a timer to count from it. */
 function followsCachedFix(
   { latestPoint }: DetectionState,
   timeMs: number,

@@ -34,7 +34,7 @@ export function getFinding(
   return null;
 }
 
-/** Returns the next check-in or the automatic arrival that an active journey is due. */
+/** Returns the check-in or automatic arrival that is due. Null unless `safety.state` is `active`. */
 export function getDetectedCommand(
   safety: SafetyState,
   detection: DetectionState,

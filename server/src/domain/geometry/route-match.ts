@@ -20,7 +20,7 @@ const FORWARD_PENALTY_RATIO = 0.1;
 const BACKWARD_PENALTY_RATIO = 0.5;
 const MAX_PENALTY_M = 100;
 
-export interface RouteMatch {
+interface RouteMatch {
   /** Distance along the route from its start. */
   travelledM: number;
   /** Distance from the position to the route. */
@@ -49,7 +49,7 @@ function getMatchCostM(match: RouteMatch, previousTravelledM: number): number {
   const advanceM = match.travelledM - previousTravelledM;
   const ratio = advanceM < 0 ? BACKWARD_PENALTY_RATIO : FORWARD_PENALTY_RATIO;
   const penaltyM = Math.abs(advanceM) * ratio;
-  // Approaches the cap without reaching it, so two distant passes never tie.
+  // The penalty approaches MAX_PENALTY_M without reaching it, so two distant passes never tie.
   return (
     match.offsetM + (MAX_PENALTY_M * penaltyM) / (MAX_PENALTY_M + penaltyM)
   );

@@ -37,7 +37,7 @@ const CAUSE_PHRASES: Record<AlertCause, string> = {
 /** By time zone. Constructing a format costs far more than using it. */
 const timeFormats = new Map<string, Intl.DateTimeFormat>();
 
-function formatTime({ occurredAt, timeZone }: MessageContent): string {
+function formatMessageTime({ occurredAt, timeZone }: MessageContent): string {
   const key = timeZone.toLowerCase();
   const timeFormat =
     timeFormats.get(key) ??
@@ -131,7 +131,7 @@ export function renderMessage(content: MessageContent): RenderedMessage {
   const values: PlaceholderValues = {
     ...kindValues,
     name: normalizeText(content.travellerName) || 'Someone who trusts you',
-    time: formatTime(content),
+    time: formatMessageTime(content),
   };
   const parameters: string[] = [];
   // One pass, so that a value which looks like a placeholder stays text.

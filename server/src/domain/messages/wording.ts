@@ -37,16 +37,6 @@ export type TemplateName = keyof typeof MESSAGE_WORDINGS;
 
 export const PLACEHOLDER_PATTERN = /\{(\w+)\}/g;
 
-/** The body that an operator registers with Meta, which must not begin with a variable. */
-export function getTemplateBody(templateName: TemplateName): string {
-  let variableCount = 0;
-  const body = MESSAGE_WORDINGS[templateName].replace(
-    PLACEHOLDER_PATTERN,
-    () => `{{${++variableCount}}}`,
-  );
-  return `Waylight: ${body}`;
-}
-
 /** The answers to inbound messages, by the keyword that was received. */
 export const REPLY_TEXTS = {
   stop: 'Waylight will send you no more messages, including alerts, from anyone. Reply START to get them again.',

@@ -10,7 +10,7 @@ import type {
   TravellerCommand,
 } from './safety-state.ts';
 
-/** The phone sends one command at a time, so a retry is never this far behind. */
+/** The phone sends one command at a time, so the key of a retry is among the most recent. */
 const MAX_COMMAND_KEYS = 32;
 
 function getCommandKey(command: TravellerCommand): string {

@@ -8,13 +8,13 @@ import type {
   LocationFix,
   LocationTracker,
 } from '../../interfaces/location-tracker.interface';
-import { createListenerSet } from '../../listener-set';
+import { createListenerSet } from '../../utils/listener-set.util';
 import {
   type IosTrackingSession,
   startIosTrackingSession,
-} from './ios-tracking-session';
-import { convertToFix, requestFix } from './location-fix';
-import { buildTrackerConfig } from './tracker-config';
+} from './ios-tracking-session.service';
+import { convertToFix, requestFix } from './location-fix.util';
+import { buildTrackerConfig } from './tracker.config';
 
 const SUFFICIENT_ACCURACY_M = 50;
 const MAX_CURRENT_FIX_AGE_MS = 5 * MINUTE_MS;

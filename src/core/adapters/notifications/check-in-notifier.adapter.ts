@@ -13,19 +13,19 @@ import {
   type NotificationAction,
   TEST_RING_SEQUENCE_NUMBER,
 } from '../../interfaces/check-in-notifier.interface';
-import { createListenerSet } from '../../listener-set';
+import { createListenerSet } from '../../utils/listener-set.util';
 import LockScreen from '../specs/NativeLockScreen';
 import {
   CHECK_IN_ACTIONS,
   convertToAction,
   SHARING_ACTIONS,
-} from './notification-actions';
+} from './notification-actions.util';
 import {
   buildJourneyUpdate,
   buildRing,
   buildSharingNotice,
-} from './notification-builders';
-import { CHANNELS } from './notification-channels';
+} from './notification-builders.util';
+import { CHANNELS } from './notification-channels.config';
 
 const RING_ID = 'check-in';
 const SHARING_NOTICE_ID = 'sharing';

@@ -15,7 +15,7 @@ import type {
   Permissions,
   PermissionStatuses,
 } from '../../interfaces/permissions.interface';
-import { isCheckInChannelBlocked } from '../notifications/notification-channels';
+import { isCheckInChannelBlocked } from '../notifications/notification-channels.config';
 import { convertStatus } from './permission-status.util';
 
 const {

@@ -1,5 +1,5 @@
 import { TEST_RING_SEQUENCE_NUMBER } from '../../../core/interfaces/check-in-notifier.interface';
-import type { JourneyContext } from '../../journey/services/journey-context';
+import type { JourneyContext } from '../../journey/services/journey-context.interface';
 import type { JourneyRuntime } from '../../journey/services/journey-runtime.service';
 import { selectSafety } from '../../journey/store/journey.selector';
 import { missedCheckInDismissed } from '../../journey/store/journey.slice';

@@ -4,8 +4,8 @@ import {
   TEST_RING_SEQUENCE_NUMBER,
 } from '../../../core/interfaces/check-in-notifier.interface';
 import type { RootState } from '../../../store';
-import { createStableSelector } from '../../../store/stable-selector';
-import type { JourneyContext } from '../../journey/services/journey-context';
+import { createStableSelector } from '../../../store/stable-selector.util';
+import type { JourneyContext } from '../../journey/services/journey-context.interface';
 import {
   createStateEffect,
   type StateEffect,

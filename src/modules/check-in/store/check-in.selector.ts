@@ -1,6 +1,6 @@
 import { CHECK_IN_TIMEOUT_MS, type CheckInReason } from '../../../core/domain';
 import type { RootState } from '../../../store';
-import { createStableSelector } from '../../../store/stable-selector';
+import { createStableSelector } from '../../../store/stable-selector.util';
 import {
   selectJourneyRecord,
   selectSafety,

@@ -11,7 +11,7 @@ import type {
 } from '../../../core/api/api.types';
 import type { LocationPoint } from '../../../core/domain';
 import type { Selfie } from '../../../core/interfaces/camera.interface';
-import type { QueuedCommand } from '../store/queued-command';
+import type { QueuedCommand } from '../store/queued-command.model';
 
 const SELFIE_TIMEOUT_MS = 60_000;
 

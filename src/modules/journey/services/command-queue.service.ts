@@ -3,8 +3,11 @@ import { getLaterTimestamp, toTimestamp } from '../../../core/domain';
 import { selectSafety } from '../store/journey.selector';
 import { commandQueued } from '../store/journey.slice';
 import { selectPosition } from '../store/progress.selector';
-import { type CommandInput, isResumingCommand } from '../store/queued-command';
-import type { JourneyContext } from './journey-context';
+import {
+  type CommandInput,
+  isResumingCommand,
+} from '../store/queued-command.model';
+import type { JourneyContext } from './journey-context.interface';
 
 /** Stamps `input` with an id and the server time, which make its retries safe. */
 export function queueCommand(

@@ -7,12 +7,16 @@ import {
 import { selectRingingCheckIn } from '../../check-in/store/check-in.selector';
 import { testRingStopped } from '../../check-in/store/test-ring.slice';
 import type { JourneyRecord } from '../store/journey-record';
-import { selectJourneyRecord, selectSafety } from '../store/journey.selector';
+import {
+  selectJourneyRecord,
+  selectSafety,
+  selectUnsentCommands,
+} from '../store/journey.selector';
 import { commandDelayed, journeyErased } from '../store/journey.slice';
 import { selectDetection, selectPlan } from '../store/progress.selector';
 import { clockMovedBack } from '../store/tracking.slice';
 import { queueCommand } from './command-queue.service';
-import type { JourneyContext } from './journey-context';
+import type { JourneyContext } from './journey-context.interface';
 
 const COMMAND_DELAY_MS = 5000;
 /** How long a confirmed arrival stays on screen when the traveller never dismisses it. */
@@ -71,13 +75,11 @@ function queueMissedCheckIn(context: JourneyContext, nowMs: number): void {
 }
 
 function markDelayedCommands({ store }: JourneyContext, nowMs: number): void {
-  for (const { id, occurredAt, isDelayed } of selectJourneyRecord(
-    store.getState(),
-  )?.commands ?? []) {
-    if (
-      !isDelayed &&
-      Math.abs(nowMs - Date.parse(occurredAt)) >= COMMAND_DELAY_MS
-    ) {
+  const commands = selectUnsentCommands(store.getState());
+  for (const { id, occurredAt, isDelayed } of commands) {
+    // The difference is negative after the device clock was set back.
+    const ageMs = Math.abs(nowMs - Date.parse(occurredAt));
+    if (!isDelayed && ageMs >= COMMAND_DELAY_MS) {
       store.dispatch(commandDelayed(id));
     }
   }

@@ -8,11 +8,11 @@ import {
   selectIsTracking,
 } from '../store/journey.selector';
 import { coordinatesErased } from '../store/tracking.slice';
-import type { JourneyContext } from './journey-context';
+import type { JourneyContext } from './journey-context.interface';
 import { createNoticeEffects } from './notices.service';
 import { createStateEffect, type StateEffect } from './state-effect.service';
 
-/** Keeps the tracker, the notifications and the stored coordinates in line with the journey's state. */
+/** Keeps the tracker, the notifications and the stored coordinates consistent with the journey's state. */
 interface JourneyEffects {
   applyEffects(): Promise<void>;
   /** For a new process: the tracker kept its state, and must not be restarted before `initialize`. */
@@ -42,51 +42,49 @@ function createTrackerEffect(
   });
 }
 
+/** Erases the stored coordinates once the server has confirmed the journey's end. */
+function createRetentionEffect(context: JourneyContext): StateEffect {
+  const { store, saveState, pointQueue } = context;
+  return createStateEffect(context, selectIsOpenOnServer, async isOpen => {
+    if (!isOpen) {
+      store.dispatch(coordinatesErased());
+      await Promise.all([pointQueue.removeOldestPoints(Infinity), saveState()]);
+    }
+  });
+}
+
+/** Refetches the journey history when a journey starts or ends. */
+function createHistoryEffect(context: JourneyContext): StateEffect {
+  const { queryClient } = context;
+  return createStateEffect(context, selectIsOpenOnServer, async () => {
+    // Not awaited: a refetch can wait for a JS timer.
+    void queryClient.invalidateQueries({ queryKey: queryKeys.journeys });
+  });
+}
+
+/** Refetches the queries that failed offline. */
+function createReconnectionEffect(context: JourneyContext): StateEffect {
+  return createStateEffect(context, selectIsOffline, async isOffline => {
+    if (!isOffline) {
+      void context.queryClient.invalidateQueries({
+        predicate: query => hasErrorCode(query.state.error, 'offline'),
+      });
+    }
+  });
+}
+
 export function createJourneyEffects(
   context: JourneyContext,
   flushQueue: () => Promise<void>,
 ): JourneyEffects {
-  const { store, saveState, pointQueue, queryClient } = context;
-
   const trackerEffect = createTrackerEffect(context, flushQueue);
-  const retentionEffect = createStateEffect(
-    context,
-    selectIsOpenOnServer,
-    async isOpen => {
-      if (!isOpen) {
-        store.dispatch(coordinatesErased());
-        await Promise.all([
-          pointQueue.removeOldestPoints(Infinity),
-          saveState(),
-        ]);
-      }
-    },
-  );
-  const historyEffect = createStateEffect(
-    context,
-    selectIsOpenOnServer,
-    async () => {
-      // Not awaited: a refetch can wait for a JS timer.
-      void queryClient.invalidateQueries({ queryKey: queryKeys.journeys });
-    },
-  );
-  const reconnectionEffect = createStateEffect(
-    context,
-    selectIsOffline,
-    async isOffline => {
-      if (!isOffline) {
-        void queryClient.invalidateQueries({
-          predicate: query => hasErrorCode(query.state.error, 'offline'),
-        });
-      }
-    },
-  );
+  const historyEffect = createHistoryEffect(context);
   const effects = [
     createRingEffect(context),
     trackerEffect,
-    retentionEffect,
+    createRetentionEffect(context),
     historyEffect,
-    reconnectionEffect,
+    createReconnectionEffect(context),
     ...createNoticeEffects(context),
   ];
 

@@ -6,7 +6,7 @@ import {
 import type { AppStore } from '../../../store';
 import {
   selectIsJourneyOpen,
-  selectJourneyRecord,
+  selectUnsentCommands,
 } from '../store/journey.selector';
 import type { JourneyRuntime } from './journey-runtime.service';
 
@@ -16,7 +16,7 @@ export async function requireCommandsSent(
   runtime: JourneyRuntime,
 ): Promise<void> {
   const hasUnsentCommands = (): boolean =>
-    Boolean(selectJourneyRecord(store.getState())?.commands.length);
+    selectUnsentCommands(store.getState()).length > 0;
   if (hasUnsentCommands()) {
     await runtime.reconcileJourney();
   }

@@ -9,10 +9,10 @@ import {
   selectIsJourneyOpen,
   selectIsTracking,
 } from '../store/journey.selector';
-import type { CommandInput } from '../store/queued-command';
+import type { CommandInput } from '../store/queued-command.model';
 import { queueCommand } from './command-queue.service';
 import { applyDeadlines } from './deadlines.service';
-import type { JourneyContext } from './journey-context';
+import type { JourneyContext } from './journey-context.interface';
 import { createJourneyEffects } from './journey-effects.service';
 import { recordFix } from './sampling.service';
 
@@ -83,7 +83,7 @@ export function createJourneyRuntime(context: JourneyContext): JourneyRuntime {
       applyState(),
       syncQueue.flushQueue(),
     ]);
-    // Either call also waits for the effects of the last reply.
+    // afterRequest does not await the effects of the last reply; either call does.
     await (hasDeferredDeadlines ? runCycle() : applyState());
   }
 

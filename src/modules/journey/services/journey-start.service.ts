@@ -5,9 +5,9 @@ import {
   hasErrorCode,
 } from '../../../core/api/api-error';
 import type { StartJourneyRequest } from '../../../core/api/api.types';
-import { selectJourney } from '../store/journey.selector';
+import { selectIsCurrentJourney } from '../store/journey.selector';
 import { journeyOpened } from '../store/journey.slice';
-import type { JourneyContext } from './journey-context';
+import type { JourneyContext } from './journey-context.interface';
 import { runWithoutJourney } from './journey-guard.service';
 import type { JourneyRuntime } from './journey-runtime.service';
 
@@ -20,7 +20,10 @@ export function createJourneyStarter(
   let unconfirmedStart: { id: string; choices: string } | null = null;
   // Reconciliation can also find the journey; its id must not start the next one.
   store.subscribe(() => {
-    if (selectJourney(store.getState())?.id === unconfirmedStart?.id) {
+    if (
+      unconfirmedStart &&
+      selectIsCurrentJourney(store.getState(), unconfirmedStart.id)
+    ) {
       unconfirmedStart = null;
     }
   });
@@ -50,7 +53,7 @@ export function createJourneyStarter(
     const journey = await serverClock.measureOffset(() =>
       journeyRepository.createJourney({ ...input, id, timeZone }),
     );
-    if (selectJourney(store.getState())?.id !== journey.id) {
+    if (!selectIsCurrentJourney(store.getState(), journey.id)) {
       store.dispatch(journeyOpened(journey));
     }
     await saveState();

@@ -2,14 +2,17 @@ import type { Vehicle } from '../../../core/api/api.types';
 import type { Selfie } from '../../../core/interfaces/camera.interface';
 import { syncStateChanged } from '../../sync/store/sync.slice';
 import { selectArrival } from '../store/delivery.selector';
-import { selectJourney } from '../store/journey.selector';
+import {
+  selectIsCurrentJourney,
+  selectJourney,
+} from '../store/journey.selector';
 import {
   journeyDismissed,
   statusReceived,
   trackingClaimed,
   vehicleUpdated,
 } from '../store/journey.slice';
-import type { JourneyContext } from './journey-context';
+import type { JourneyContext } from './journey-context.interface';
 import { requireCommandsSent } from './journey-guard.service';
 import type { JourneyRuntime } from './journey-runtime.service';
 import {
@@ -71,17 +74,17 @@ export function createJourneyService(
     retrySync: runtime.reconcileJourney,
     composeFallbackSms: () => composeFallbackSms(context),
     async updateVehicle(vehicle) {
-      const journey = await journeyRepository.updateVehicle(
-        requireJourneyId(),
-        vehicle,
-      );
-      store.dispatch(vehicleUpdated(journey.vehicle));
+      const journeyId = requireJourneyId();
+      const journey = await journeyRepository.updateVehicle(journeyId, vehicle);
+      if (selectIsCurrentJourney(store.getState(), journeyId)) {
+        store.dispatch(vehicleUpdated(journey.vehicle));
+      }
     },
     async uploadSelfie(selfie) {
       const journeyId = requireJourneyId();
       await requireCommandsSent(store, runtime);
       const status = await journeyRepository.uploadSelfie(journeyId, selfie);
-      if (selectJourney(store.getState())?.id === journeyId) {
+      if (selectIsCurrentJourney(store.getState(), journeyId)) {
         store.dispatch(statusReceived(status));
       }
     },
@@ -100,7 +103,6 @@ export function createJourneyService(
       store.dispatch(trackingClaimed());
       return runtime.runCycle();
     },
-
     dismissJourney() {
       store.dispatch(journeyDismissed());
       return runtime.runCycle();

@@ -1,13 +1,13 @@
-import {
-  MINUTE_MS,
-  NO_SIGNAL_TIMEOUT_MS,
-  NO_SIGNAL_WARNING_MS,
-} from '../../../core/domain';
+import { NO_SIGNAL_WARNING_MS } from '../../../core/domain';
 import type { NotificationContent } from '../../../core/interfaces/check-in-notifier.interface';
 import { formatPeopleCount } from '../../../shared/utils/name.util';
 import type { RootState } from '../../../store';
-import { createStableSelector } from '../../../store/stable-selector';
-import { type AlertView, selectAlert } from '../store/delivery.selector';
+import { createStableSelector } from '../../../store/stable-selector.util';
+import {
+  ALERT_NOTICE_TEXTS,
+  NO_SIGNAL_WARNING,
+} from '../constants/notifications.constant';
+import { selectAlert } from '../store/delivery.selector';
 import {
   selectActiveRecipients,
   selectIsJourneyOpen,
@@ -17,21 +17,8 @@ import {
 } from '../store/journey.selector';
 import { updateShown } from '../store/journey.slice';
 import { selectNewJourneyUpdate } from '../store/journey-update.selector';
-import type { JourneyContext } from './journey-context';
+import type { JourneyContext } from './journey-context.interface';
 import { createStateEffect, type StateEffect } from './state-effect.service';
-
-const ALERT_TEXTS: Record<AlertView['delivery'], string> = {
-  sending: 'Sending your alert…',
-  delayed: 'Alert not sent yet. We keep trying.',
-  sent: 'Your people were alerted',
-  failed: 'Your alert reached nobody',
-  rejected: 'Your alert was not sent',
-};
-
-const NO_SIGNAL_WARNING: NotificationContent = {
-  title: "Your location isn't getting through",
-  body: `Your people will be alerted in ${(NO_SIGNAL_TIMEOUT_MS - NO_SIGNAL_WARNING_MS) / MINUTE_MS} minutes. Find a signal and open Waylight, or tell them you're OK.`,
-};
 
 const selectSharingNotice = createStableSelector(
   [selectJourney, selectIsJourneyOpen, selectActiveRecipients, selectAlert],
@@ -40,7 +27,7 @@ const selectSharingNotice = createStableSelector(
       ? {
           title: `Sharing location with ${formatPeopleCount(recipients.length)}`,
           body: alert
-            ? ALERT_TEXTS[alert.delivery]
+            ? ALERT_NOTICE_TEXTS[alert.delivery]
             : `On the way to ${journey.destinationLabel}`,
         }
       : null,

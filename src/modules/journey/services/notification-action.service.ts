@@ -1,8 +1,8 @@
 import type { NotificationAction } from '../../../core/interfaces/check-in-notifier.interface';
-import { waitForTick } from '../../../core/wait-for-tick';
+import { waitForTick } from '../../../core/utils/clock.util';
 import type { CheckInService } from '../../check-in/services/check-in.service';
 import { selectAlert } from '../store/delivery.selector';
-import type { JourneyContext } from './journey-context';
+import type { JourneyContext } from './journey-context.interface';
 import type { JourneyRuntime } from './journey-runtime.service';
 
 export function createNotificationActionHandler(

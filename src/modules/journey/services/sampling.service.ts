@@ -9,16 +9,16 @@ import {
 } from '../../../core/domain';
 import type { LocationFix } from '../../../core/interfaces/location-tracker.interface';
 import type { RootState } from '../../../store';
-import { selectJourney, selectJourneyRecord } from '../store/journey.selector';
+import { selectJourney, selectUnsentCommands } from '../store/journey.selector';
 import { positionChanged } from '../store/position.slice';
 import {
   selectDetection,
   selectIsRouteOutdated,
   selectPlan,
 } from '../store/progress.selector';
-import { isResumingCommand } from '../store/queued-command';
+import { isResumingCommand } from '../store/queued-command.model';
 import { pointSampled } from '../store/tracking.slice';
-import type { JourneyContext } from './journey-context';
+import type { JourneyContext } from './journey-context.interface';
 
 function convertToUsablePoint(
   state: RootState,
@@ -48,7 +48,7 @@ function applyDetectionRules(
   }
   const isRoutePending =
     selectIsRouteOutdated(state) ||
-    selectJourneyRecord(state)?.commands.some(isResumingCommand);
+    selectUnsentCommands(state).some(isResumingCommand);
   return applyPoints(
     selectDetection(state),
     [point],

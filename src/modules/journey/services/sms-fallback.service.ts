@@ -11,7 +11,7 @@ import {
   selectJourney,
 } from '../store/journey.selector';
 import { selectPosition } from '../store/progress.selector';
-import type { JourneyContext } from './journey-context';
+import type { JourneyContext } from './journey-context.interface';
 
 function getMessageContent(
   state: RootState,

@@ -1,7 +1,7 @@
+import { createBackoff } from '../../../core/utils/backoff.util';
+import { createSerialExecutor } from '../../../core/utils/serial-executor.util';
 import type { RootState } from '../../../store';
-import { createSerialExecutor } from '../../../store/serial-executor';
-import { createBackoff } from '../../sync/services/backoff.service';
-import type { JourneyContext } from './journey-context';
+import type { JourneyContext } from './journey-context.interface';
 
 /** Keeps one thing outside the store, such as the tracker or the ring, equal to a selected value. */
 export interface StateEffect {

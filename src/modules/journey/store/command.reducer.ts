@@ -3,10 +3,11 @@ import { type AlertCause, isBefore, isOpenState } from '../../../core/domain';
 import { extractConfirmedStatus, type JourneyRecord } from './journey-record';
 import {
   isAlertCommand,
+  isHelpCommand,
   isPendingCheckInCommand,
   isResumingCommand,
   type QueuedCommand,
-} from './queued-command';
+} from './queued-command.model';
 
 function getAlertCause(alertCommand: QueuedCommand): AlertCause {
   if (alertCommand.type !== 'checkIn') {
@@ -15,6 +16,13 @@ function getAlertCause(alertCommand: QueuedCommand): AlertCause {
   return alertCommand.outcome === 'help'
     ? 'help'
     : (alertCommand.reason ?? 'stop');
+}
+
+function removeCommands(
+  record: JourneyRecord,
+  shouldRemove: (command: QueuedCommand) => boolean,
+): void {
+  record.commands = record.commands.filter(command => !shouldRemove(command));
 }
 
 export function enqueueCommand(
@@ -27,19 +35,19 @@ export function enqueueCommand(
       record.closedSequenceNumber,
       sequenceNumber,
     );
-    record.commands = record.commands.filter(
+    removeCommands(
+      record,
       queued =>
-        !(
-          queued.type === 'checkIn' &&
-          queued.outcome === 'pending' &&
-          queued.sequenceNumber === sequenceNumber
-        ),
+        queued.type === 'checkIn' &&
+        queued.outcome === 'pending' &&
+        queued.sequenceNumber === sequenceNumber,
     );
   }
   if (isAlertCommand(command)) {
     // Sent first, an automatic arrival would end the journey and void the alert.
-    record.commands = record.commands.filter(
-      queued => !(queued.type === 'arrive' && queued.isAutomatic),
+    removeCommands(
+      record,
+      queued => queued.type === 'arrive' && queued.isAutomatic,
     );
   }
   record.commands.push(command);
@@ -54,7 +62,7 @@ export function rejectCommand(
   record: JourneyRecord,
   command: QueuedCommand,
 ): void {
-  record.commands = record.commands.filter(({ id }) => id !== command.id);
+  removeCommands(record, ({ id }) => id === command.id);
   if (isAlertCommand(command)) {
     record.rejectedAlert = {
       cause: getAlertCause(command),
@@ -74,16 +82,13 @@ export function confirmCommand(
     rejectCommand(record, command);
     return;
   }
-  record.commands = record.commands.filter(({ id }) => id !== command.id);
+  removeCommands(record, ({ id }) => id === command.id);
   if (isResumingCommand(command) && status.state === 'active') {
     record.lastSignalAtMs = Date.parse(status.serverTime);
   }
-  const isHelpRequest =
-    command.type === 'alert' ||
-    (command.type === 'checkIn' && command.outcome === 'help');
   // A later alert time means that the server also escalated while the command was unsent.
   if (
-    isHelpRequest &&
+    isHelpCommand(command) &&
     status.alert &&
     !isBefore(command.occurredAt, status.alert.occurredAt)
   ) {

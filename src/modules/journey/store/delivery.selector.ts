@@ -1,12 +1,12 @@
 import type { AlertCause } from '../../../core/domain';
-import { createStableSelector } from '../../../store/stable-selector';
+import { createStableSelector } from '../../../store/stable-selector.util';
 import type { Arrival, JourneyRecord } from './journey-record';
 import {
   selectHasEveryRecipientFailed,
   selectJourneyRecord,
   selectSafety,
 } from './journey.selector';
-import { isAlertCommand, type QueuedCommand } from './queued-command';
+import { isAlertCommand, type QueuedCommand } from './queued-command.model';
 
 /** An alert that the server has held for this long counts as `delayed` again. */
 const MAX_ALERT_QUEUE_DURATION_MS = 10_000;

@@ -1,6 +1,6 @@
 import type { Journey, JourneyStatus } from '../../../core/api/api.types';
 import type { Alert, SafetyState } from '../../../core/domain';
-import type { QueuedCommand } from './queued-command';
+import type { QueuedCommand } from './queued-command.model';
 
 export interface JourneyDetails extends Pick<
   Journey,

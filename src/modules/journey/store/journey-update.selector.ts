@@ -1,8 +1,9 @@
 import type { AlertCause } from '../../../core/domain';
 import type { NotificationContent } from '../../../core/interfaces/check-in-notifier.interface';
 import type { RootState } from '../../../store';
-import { createStableSelector } from '../../../store/stable-selector';
+import { createStableSelector } from '../../../store/stable-selector.util';
 import { selectIsSessionExpired } from '../../auth/store/session.selector';
+import { JOURNEY_UPDATES } from '../constants/notifications.constant';
 import {
   type AlertView,
   type ArrivalView,
@@ -16,55 +17,7 @@ import {
 } from './journey.selector';
 import { selectIsAtDestinationDuringAlert } from './progress.selector';
 
-const UPDATES = {
-  alertDelayed: {
-    title: 'Alert not sent yet',
-    body: 'We keep trying. Open Waylight to text or call your people.',
-  },
-  alertFailed: {
-    title: 'Your alert reached nobody',
-    body: 'Open Waylight to text or call your people.',
-  },
-  alertRejected: {
-    title: 'Your alert was not sent',
-    body: 'Open Waylight to text or call your people.',
-  },
-  alertSent: {
-    title: 'Your people were alerted',
-    body: "If you're safe, open Waylight and tell them.",
-  },
-  checkInMissed: {
-    title: 'Your people were alerted',
-    body: "You missed a check-in. If you're safe, open Waylight and tell them.",
-  },
-  signalLost: {
-    title: 'Your people were alerted',
-    body: "We lost your signal. If you're safe, open Waylight and tell them.",
-  },
-  atDestination: {
-    title: 'Have you arrived?',
-    body: "Your people still think you may need help. Open Waylight and tell them you're safe.",
-  },
-  arrivalDelayed: {
-    title: 'Arrival not sent yet',
-    body: "Your people don't know you've arrived. Open Waylight to text them.",
-  },
-  arrived: { title: "You've arrived", body: 'Location sharing has stopped.' },
-  selfieOffered: {
-    title: "You've arrived",
-    body: 'Location sharing has stopped. Open Waylight to add a selfie.',
-  },
-  recipientsFailed: {
-    title: "We couldn't reach your people",
-    body: 'Contact them directly, so that someone knows where you are.',
-  },
-  sessionExpired: {
-    title: 'Sign in again',
-    body: "Your people can't see your journey until you do.",
-  },
-} satisfies Record<string, NotificationContent>;
-
-type UpdateName = keyof typeof UPDATES;
+type UpdateName = keyof typeof JOURNEY_UPDATES;
 
 const CAUSE_UPDATES: Record<AlertCause, UpdateName> = {
   manual: 'alertSent',
@@ -76,7 +29,7 @@ const CAUSE_UPDATES: Record<AlertCause, UpdateName> = {
 };
 
 interface JourneyUpdate {
-  /** Identifies the occasion, so that it is notified once, also across restarts. */
+  /** Identifies the event, so that it is notified once, also across restarts. */
   key: string;
   content: NotificationContent;
 }
@@ -159,9 +112,10 @@ export const selectNewJourneyUpdate = createStableSelector(
   ],
   (record, name, alert, arrival, isDelayShown): JourneyUpdate | null => {
     const key = `${name}:${(alert ?? arrival)?.occurredAt ?? ''}`;
+    // A sent alert is notified again if its "not sent yet" notification is still the latest.
     const isDue =
       !record?.shownUpdateKeys.includes(key) ||
       (isDelayShown && alert?.delivery === 'sent');
-    return name && isDue ? { key, content: UPDATES[name] } : null;
+    return name && isDue ? { key, content: JOURNEY_UPDATES[name] } : null;
   },
 );

@@ -7,8 +7,11 @@ import {
   type SafetyState,
 } from '../../../core/domain';
 import type { RootState } from '../../../store';
-import { createStableSelector } from '../../../store/stable-selector';
+import { createStableSelector } from '../../../store/stable-selector.util';
 import type { JourneyDetails, JourneyRecord } from './journey-record';
+import type { QueuedCommand } from './queued-command.model';
+
+const NO_COMMANDS: QueuedCommand[] = [];
 
 export function selectJourneyRecord({
   journey,
@@ -21,6 +24,19 @@ export function selectJourney({ journey }: RootState): JourneyDetails | null {
   return journey.record?.details ?? null;
 }
 
+/** False if the journey was erased or replaced, such as during a request. */
+export function selectIsCurrentJourney(
+  state: RootState,
+  journeyId: string,
+): boolean {
+  return selectJourney(state)?.id === journeyId;
+}
+
+/** Oldest first. */
+export function selectUnsentCommands({ journey }: RootState): QueuedCommand[] {
+  return journey.record?.commands ?? NO_COMMANDS;
+}
+
 /** The confirmed state with the unsent commands applied to it. */
 export const selectSafety = createSelector(
   [selectJourneyRecord],
@@ -29,7 +45,9 @@ export const selectSafety = createSelector(
       return null;
     }
     const { confirmed, commands, rejectedCheckIn } = record;
-    return (rejectedCheckIn ? [rejectedCheckIn] : commands).reduce(
+    // rejectedCheckIn is set only while commands is empty.
+    const localCommands = rejectedCheckIn ? [rejectedCheckIn] : commands;
+    return localCommands.reduce(
       (safety, command) =>
         applyCommand(safety, command, Date.parse(command.occurredAt)).safety,
       confirmed.safety,
@@ -37,7 +55,7 @@ export const selectSafety = createSelector(
   },
 );
 
-/** The state for the traveller, who may be ahead of the server. */
+/** Includes the unsent commands, so it can differ from the server's state. */
 export function selectJourneyState(state: RootState): JourneyState | null {
   return selectSafety(state)?.state ?? null;
 }

@@ -46,9 +46,10 @@ export const journeySlice = createSlice({
     commandConfirmed: createRecordReducer(confirmCommand),
     commandRejected: createRecordReducer(rejectCommand),
     commandDelayed: createRecordReducer((record, commandId: string) => {
-      record.commands.forEach(
-        command => (command.isDelayed ||= command.id === commandId),
-      );
+      const command = record.commands.find(({ id }) => id === commandId);
+      if (command) {
+        command.isDelayed = true;
+      }
     }),
     statusReceived: createRecordReducer((record, status: JourneyStatus) => {
       // A status poll that overlapped the selfie upload can arrive after its reply.

@@ -12,7 +12,7 @@ import {
   splitRoute,
 } from '../../../core/domain';
 import type { RootState } from '../../../store';
-import { createStableSelector } from '../../../store/stable-selector';
+import { createStableSelector } from '../../../store/stable-selector.util';
 import {
   selectJourney,
   selectJourneyState,
@@ -81,6 +81,7 @@ export const selectProgress = createStableSelector(
     if (!plan) {
       return null;
     }
+    // With nowMs 0, etaAtMs is a duration, and the selector needs no clock.
     const { etaAtMs: remainingDurationMs, ...progress } = getProgress(
       detection,
       plan,
@@ -100,6 +101,7 @@ export const selectRouteSections = createStableSelector(
 /** Reaching the destination never resolves an alert, so the app asks the traveller. */
 export function selectIsAtDestinationDuringAlert(state: RootState): boolean {
   const plan = selectPlan(state);
+  // nowMs is 0, because only the overdue rule reads it.
   return (
     selectJourneyState(state) === 'escalated' &&
     plan !== null &&

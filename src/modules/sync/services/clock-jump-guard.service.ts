@@ -1,5 +1,5 @@
 import type { Clock } from '../../../core/interfaces/clock.interface';
-import { hasElapsed } from './backoff.service';
+import { hasElapsed } from '../../../core/utils/clock.util';
 
 const CLOCK_JUMP_MS = 120_000;
 

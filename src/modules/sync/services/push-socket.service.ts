@@ -1,5 +1,5 @@
 import type { Adapters } from '../../../core/interfaces/adapters.interface';
-import { createBackoff } from './backoff.service';
+import { createBackoff } from '../../../core/utils/backoff.util';
 
 /** Only lowers latency: every upload reply carries the same status. */
 interface PushSocket {

@@ -1,12 +1,12 @@
-import type { JourneyContext } from '../../journey/services/journey-context';
+import { hasElapsed } from '../../../core/utils/clock.util';
+import type { JourneyContext } from '../../journey/services/journey-context.interface';
 import type { JourneyRecord } from '../../journey/store/journey-record';
 import {
   selectIsOpenOnServer,
   selectJourneyRecord,
 } from '../../journey/store/journey.selector';
 import { selectIsRouteOutdated } from '../../journey/store/progress.selector';
-import { isEndingCommand } from '../../journey/store/queued-command';
-import { hasElapsed } from './backoff.service';
+import { isEndingCommand } from '../../journey/store/queued-command.model';
 import type { SyncRequest } from './sync-queue.service';
 import {
   createCommandRequest,

@@ -1,15 +1,16 @@
 import { ApiError } from '../../../core/api/api-error';
-import { waitForTick } from '../../../core/wait-for-tick';
+import { createBackoff } from '../../../core/utils/backoff.util';
+import { waitForTick } from '../../../core/utils/clock.util';
+import type { AppStore } from '../../../store';
 import { selectUser } from '../../auth/store/session.selector';
-import type { JourneyContext } from '../../journey/services/journey-context';
+import type { JourneyContext } from '../../journey/services/journey-context.interface';
 import {
   selectIsOpenOnServer,
-  selectJourneyRecord,
+  selectUnsentCommands,
 } from '../../journey/store/journey.selector';
 import { journeyNotFound } from '../../journey/store/journey.slice';
-import { isAlertCommand } from '../../journey/store/queued-command';
+import { isAlertCommand } from '../../journey/store/queued-command.model';
 import { syncStateChanged } from '../store/sync.slice';
-import { createBackoff } from './backoff.service';
 
 export interface SyncRequest {
   /** A request that passes `signal` on is aborted by a new command and repeated after it. */
@@ -29,6 +30,24 @@ interface SyncQueueOptions {
   afterRequest(): void;
 }
 
+/** A 401 is not permanent: the request is repeated after the next sign-in. */
+function isPermanentFailure(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError && !error.isRetryable && error.statusCode !== 401
+  );
+}
+
+function recordRejection(store: AppStore, error: ApiError): void {
+  // A journey that has ended on the server loses nothing by a rejection, so none is shown.
+  const rejectionMessage = selectIsOpenOnServer(store.getState())
+    ? error.message
+    : null;
+  store.dispatch(syncStateChanged({ rejectionMessage, isRetrying: false }));
+  if (error.code === 'notFound') {
+    store.dispatch(journeyNotFound());
+  }
+}
+
 export function createSyncQueue(
   { adapters, store, saveState }: JourneyContext,
   { getNextRequest, afterRequest }: SyncQueueOptions,
@@ -41,9 +60,7 @@ export function createSyncQueue(
 
   /** A new command waits neither for the backoff nor for the timeout of an upload. */
   function prioritizeNewCommand(): void {
-    const commandId = selectJourneyRecord(store.getState())?.commands.at(
-      -1,
-    )?.id;
+    const commandId = selectUnsentCommands(store.getState()).at(-1)?.id;
     if (commandId && commandId !== latestCommandId) {
       latestCommandId = commandId;
       backoff.resetDelay();
@@ -53,7 +70,7 @@ export function createSyncQueue(
 
   function scheduleRetry(): void {
     // The delay does not grow while an alert is unsent.
-    if (selectJourneyRecord(store.getState())?.commands.some(isAlertCommand)) {
+    if (selectUnsentCommands(store.getState()).some(isAlertCommand)) {
       backoff.resetDelay();
     }
     backoff.recordFailure();
@@ -64,26 +81,15 @@ export function createSyncQueue(
     request: SyncRequest,
     error: unknown,
   ): Promise<void> {
+    if (request.discard && isPermanentFailure(error)) {
+      await request.discard();
+      recordRejection(store, error);
+      return;
+    }
     if (!(error instanceof ApiError)) {
       adapters.crashReporter.reportError(error);
-      scheduleRetry();
-    } else if (
-      error.isRetryable ||
-      error.statusCode === 401 ||
-      !request.discard
-    ) {
-      scheduleRetry();
-    } else {
-      await request.discard();
-      // The status poll of an ended journey that was then deleted loses nothing.
-      const rejectionMessage = selectIsOpenOnServer(store.getState())
-        ? error.message
-        : null;
-      store.dispatch(syncStateChanged({ rejectionMessage, isRetrying: false }));
-      if (error.code === 'notFound') {
-        store.dispatch(journeyNotFound());
-      }
     }
+    scheduleRetry();
   }
 
   async function sendRequest(request: SyncRequest): Promise<void> {

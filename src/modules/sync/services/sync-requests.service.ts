@@ -1,10 +1,10 @@
 import type { JourneyStatus } from '../../../core/api/api.types';
 import { MAX_BATCH_SIZE } from '../../../core/domain';
 import { selectUser } from '../../auth/store/session.selector';
-import type { JourneyContext } from '../../journey/services/journey-context';
+import type { JourneyContext } from '../../journey/services/journey-context.interface';
 import {
+  selectIsCurrentJourney,
   selectIsOpenOnServer,
-  selectJourney,
 } from '../../journey/store/journey.selector';
 import {
   commandConfirmed,
@@ -14,11 +14,11 @@ import {
   statusReceived,
 } from '../../journey/store/journey.slice';
 import { selectPosition } from '../../journey/store/progress.selector';
-import type { QueuedCommand } from '../../journey/store/queued-command';
+import type { QueuedCommand } from '../../journey/store/queued-command.model';
 import { routeReceived } from '../../journey/store/route.slice';
 import type { SyncRequest } from './sync-queue.service';
 
-/** Returns null, also for a failure, if the phone's journey was erased or replaced meanwhile. */
+/** Settles like `sendRequest`, but resolves with null if `journeyId` is no longer the current journey. */
 async function requestStatus<Reply extends JourneyStatus>(
   { store, serverClock }: JourneyContext,
   journeyId: string,
@@ -26,7 +26,7 @@ async function requestStatus<Reply extends JourneyStatus>(
 ): Promise<Reply | null> {
   const reply = serverClock.measureOffset(sendRequest);
   await Promise.allSettled([reply]);
-  return selectJourney(store.getState())?.id === journeyId ? reply : null;
+  return selectIsCurrentJourney(store.getState(), journeyId) ? reply : null;
 }
 
 export function createCommandRequest(

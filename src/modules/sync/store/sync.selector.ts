@@ -1,10 +1,10 @@
 import type { RootState } from '../../../store';
-import { createStableSelector } from '../../../store/stable-selector';
-import { selectJourneyRecord } from '../../journey/store/journey.selector';
+import { createStableSelector } from '../../../store/stable-selector.util';
+import { selectUnsentCommands } from '../../journey/store/journey.selector';
 import {
   isAlertCommand,
   type QueuedCommand,
-} from '../../journey/store/queued-command';
+} from '../../journey/store/queued-command.model';
 
 interface UnsentWork {
   pointCount: number;
@@ -26,9 +26,8 @@ export function selectRejectionMessage({ sync }: RootState): string | null {
 
 /** Null unless queued work has failed or is delayed, so a normal upload never shows. */
 export const selectUnsentWork = createStableSelector(
-  [selectJourneyRecord, ({ sync }: RootState) => sync],
-  (record, { isRetrying, queuedPointCount }): UnsentWork | null => {
-    const commands = record?.commands ?? [];
+  [selectUnsentCommands, ({ sync }: RootState) => sync],
+  (commands, { isRetrying, queuedPointCount }): UnsentWork | null => {
     const isWaiting = isRetrying || commands.some(command => command.isDelayed);
     if (!isWaiting || commands.length + queuedPointCount === 0) {
       return null;

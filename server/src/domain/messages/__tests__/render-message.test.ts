@@ -16,13 +16,18 @@ describe.each(MESSAGE_KINDS)('the %s message', kind => {
 });
 
 describe('the start message', () => {
-  it('gives the destination and the link, and explains STOP', () => {
-    const content = buildContent('start');
+  const content = buildContent('start');
+  const { text } = renderMessage(content);
 
-    const { text } = renderMessage(content);
-
+  it('gives the destination', () => {
     expect(text).toContain('Parque Santa Catalina');
+  });
+
+  it('gives the link with no adjacent punctuation', () => {
     expect(text.split(/\s/)).toContain(content.shareUrl);
+  });
+
+  it('explains STOP', () => {
     expect(text).toContain('Reply STOP');
   });
 });

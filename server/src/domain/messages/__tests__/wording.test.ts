@@ -3,11 +3,21 @@ import { describe, expect, it } from 'vitest';
 import { MAX_NAME_LENGTH, MAX_PLACE_LABEL_LENGTH } from '../../limits.ts';
 import { renderMessage } from '../index.ts';
 import {
-  getTemplateBody,
   MESSAGE_WORDINGS,
+  PLACEHOLDER_PATTERN,
   type TemplateName,
 } from '../wording.ts';
 import { buildContent } from '../../../../test/support/message-content.factory.ts';
+
+/** The body that an operator registers with Meta, which must not begin with a variable. */
+function getTemplateBody(templateName: TemplateName): string {
+  let variableCount = 0;
+  const body = MESSAGE_WORDINGS[templateName].replace(
+    PLACEHOLDER_PATTERN,
+    () => `{{${++variableCount}}}`,
+  );
+  return `Waylight: ${body}`;
+}
 
 const TEMPLATES = (Object.keys(MESSAGE_WORDINGS) as TemplateName[]).map(
   name => ({ name, body: getTemplateBody(name) }),

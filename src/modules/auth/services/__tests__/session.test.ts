@@ -1,6 +1,6 @@
-import { buildJourney } from '../../../../../test/factories/journey.factory';
 import {
   buildTestApp,
+  openJourneyOnServer,
   signInUser,
   type TestApp,
 } from '../../../../../test/factories/services.factory';
@@ -17,7 +17,6 @@ import {
   triggerStopCheckIn,
 } from '../../../../../test/factories/simulation';
 import { buildUser } from '../../../../../test/factories/user.factory';
-import { serveJourney } from '../../../../../test/fakes/fake-journey-api';
 import {
   buildErrorReply,
   StatusReply,
@@ -114,16 +113,32 @@ describe('after a 401', () => {
 
     expect(app.api.journey.state).toBe('escalated');
   });
+});
 
-  it('erases the journey unsent when another user signs in', async () => {
+describe('sign-in of another user after a 401', () => {
+  async function switchUserDuringJourney() {
     const app = await buildTestJourney();
     await expireSession(app);
     await emitFix(app, 0);
-
     await signInUser(app, buildUser({ id: 'user-2' }), 'token-2');
+    return app;
+  }
+
+  it('uploads none of the queued points', async () => {
+    const app = await switchUserDuringJourney();
 
     expect(getRequestedRoutes(app)).not.toContain(ROUTES.points);
+  });
+
+  it('erases the stored journey', async () => {
+    const app = await switchUserDuringJourney();
+
     expect(getStoredText(app)).not.toMatch(/journey-1|lng/);
+  });
+
+  it('stops tracking', async () => {
+    const app = await switchUserDuringJourney();
+
     expect(app.adapters.locationTracker.isTracking).toBe(false);
   });
 });
@@ -166,8 +181,7 @@ describe.each([
 
   it('loads an open journey that only the server knew, so that it can be ended', async () => {
     const app = await buildTestApp();
-    serveJourney(app.server, app.adapters.clock, buildJourney());
-    app.server.setReply('GET /journeys/current', buildJourney());
+    openJourneyOnServer(app);
     app.server.setReply(route, buildErrorReply(409, 'journeyOpen'));
 
     await Promise.allSettled([app.services.session[method]()]);

@@ -27,12 +27,19 @@ describe('no answer', () => {
     },
   );
 
-  it('stops the ring at 60 s and shows the missed check-in, also offline', async () => {
+  it('stops the ring at 60 s, also offline', async () => {
     const app = await buildRingingJourney({ isOnline: false });
 
     await app.adapters.clock.advanceTime(60_000);
 
     expect(app.adapters.checkInNotifier.activeRing).toBeNull();
+  });
+
+  it('shows the missed check-in at 60 s, also offline', async () => {
+    const app = await buildRingingJourney({ isOnline: false });
+
+    await app.adapters.clock.advanceTime(60_000);
+
     expect(selectState(app, selectHasMissedCheckIn)).toBe(true);
   });
 

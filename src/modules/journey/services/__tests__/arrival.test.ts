@@ -92,6 +92,17 @@ describe('automatic arrival', () => {
     return { ...app, api };
   }
 
+  async function receiveArrivalFromServer() {
+    const app = await buildTestJourney();
+    app.api.applyCommand({
+      type: 'arrive',
+      isAutomatic: true,
+      occurredAt: toTimestamp(START_TIME_MS),
+    });
+    await emitFix(app, 15_000);
+    return app;
+  }
+
   it.each([
     [45_000, 'active'],
     [60_000, 'arrived'],
@@ -179,28 +190,33 @@ describe('automatic arrival', () => {
   });
 
   it('that the server detected stops tracking', async () => {
-    const app = await buildTestJourney();
-    app.api.applyCommand({
-      type: 'arrive',
-      isAutomatic: true,
-      occurredAt: toTimestamp(START_TIME_MS),
-    });
-
-    await emitFix(app, 15_000);
+    const app = await receiveArrivalFromServer();
 
     expect(app.adapters.locationTracker.isTracking).toBe(false);
+  });
+
+  it('that the server detected is shown as sent', async () => {
+    const app = await receiveArrivalFromServer();
+
     expect(selectState(app, selectArrival)).toMatchObject({
       isAutomatic: true,
       delivery: 'sent',
     });
   });
 
-  it('after the server escalated resumes tracking and asks the traveller', async () => {
+  it('after the server escalated resumes tracking', async () => {
     const app = await arriveOfflineAfterEscalation();
 
     await setOnline(app, true);
 
     expect(app.adapters.locationTracker.isTracking).toBe(true);
+  });
+
+  it('after the server escalated asks the traveller', async () => {
+    const app = await arriveOfflineAfterEscalation();
+
+    await setOnline(app, true);
+
     expect(selectState(app, selectIsAtDestinationDuringAlert)).toBe(true);
     expect(getUpdateTitles(app).at(-1)).toBe('Have you arrived?');
   });

@@ -1,3 +1,4 @@
+import { buildRecipient } from '../../../../../test/factories/journey.factory';
 import {
   buildTestJourney,
   getUpdateTitles,
@@ -6,6 +7,7 @@ import {
 } from '../../../../../test/factories/simulation';
 import type { RecipientStatus } from '../../../../core/domain';
 import { selectAlert } from '../../store/delivery.selector';
+import { selectHasEveryRecipientFailed } from '../../store/journey.selector';
 
 jest.useFakeTimers();
 
@@ -109,3 +111,22 @@ describe('start message', () => {
     },
   );
 });
+
+it.each([
+  ['one message was delivered', [{ lastMessageStatus: 'failed' }, {}], false],
+  ['every message failed', [{ lastMessageStatus: 'failed' }], true],
+  [
+    'everyone opted out or was removed',
+    [{ optedOut: true }, { revoked: true }],
+    true,
+  ],
+] as const)(
+  'tells whether every recipient failed when %s',
+  async (_name, recipients, expected) => {
+    const app = await buildTestJourney({
+      recipients: recipients.map(buildRecipient),
+    });
+
+    expect(selectState(app, selectHasEveryRecipientFailed)).toBe(expected);
+  },
+);

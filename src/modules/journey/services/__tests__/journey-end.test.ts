@@ -31,6 +31,11 @@ describe.each([
     const { adapters } = await endJourneyOffline();
 
     expect(adapters.locationTracker.isTracking).toBe(false);
+  });
+
+  it('hides the sharing notice at once, also offline', async () => {
+    const { adapters } = await endJourneyOffline();
+
     expect(adapters.checkInNotifier.sharingNotice).toBeNull();
   });
 
@@ -63,6 +68,14 @@ describe.each([
     await setOnline(app, true);
 
     expect(app.api.journey.endedAt).not.toBeNull();
+  });
+
+  it('erases the journey once dismissed and confirmed', async () => {
+    const app = await endJourneyOffline();
+    await app.services.journey.dismissJourney();
+
+    await setOnline(app, true);
+
     expect(selectState(app, selectJourney)).toBeNull();
   });
 });

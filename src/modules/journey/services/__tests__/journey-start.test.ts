@@ -8,6 +8,7 @@ import {
 } from '../../../../../test/factories/location.factory';
 import {
   buildTestApp,
+  openJourneyOnServer,
   startTestJourney,
   type TestApp,
 } from '../../../../../test/factories/services.factory';
@@ -18,14 +19,9 @@ import {
   selectState,
   setOnline,
 } from '../../../../../test/factories/simulation';
-import { serveJourney } from '../../../../../test/fakes/fake-journey-api';
 import { LOST_REPLY, StatusReply } from '../../../../../test/fakes/fake-server';
 import { queryKeys } from '../../../../config/query-keys';
-import {
-  selectHasEveryRecipientFailed,
-  selectIsJourneyOpen,
-  selectJourney,
-} from '../../store/journey.selector';
+import { selectIsJourneyOpen } from '../../store/journey.selector';
 import type { StartJourneyInput } from '../journey-start.service';
 
 jest.useFakeTimers();
@@ -45,14 +41,6 @@ async function startWithLostReply(
   await Promise.allSettled([services.journey.startJourney(input)]);
   return (server.getRequestBodies('POST /journeys').at(-1) as { id: string })
     .id;
-}
-
-function openJourneyOnServer(
-  { server, adapters }: TestApp,
-  journey = buildJourney(),
-) {
-  serveJourney(server, adapters.clock, journey);
-  server.setReply('GET /journeys/current', journey);
 }
 
 it('does not track before a journey', async () => {
@@ -179,35 +167,3 @@ it("sends the previous journey's end before the next start", async () => {
   );
   expect(app.api.journey.state).toBe('cancelled');
 });
-
-it('stores the edited vehicle', async () => {
-  const app = await buildTestJourney({ mode: 'taxi' });
-  const vehicle = {
-    plate: 'AB12 CDE',
-    description: 'Blue Prius',
-    driverName: '',
-  };
-
-  await app.services.journey.updateVehicle(vehicle);
-
-  expect(selectState(app, selectJourney)?.vehicle).toEqual(vehicle);
-});
-
-it.each([
-  ['one message was delivered', [{ lastMessageStatus: 'failed' }, {}], false],
-  ['every message failed', [{ lastMessageStatus: 'failed' }], true],
-  [
-    'everyone opted out or was removed',
-    [{ optedOut: true }, { revoked: true }],
-    true,
-  ],
-] as const)(
-  'tells whether every recipient failed when %s',
-  async (_name, recipients, expected) => {
-    const app = await buildTestJourney({
-      recipients: recipients.map(buildRecipient),
-    });
-
-    expect(selectState(app, selectHasEveryRecipientFailed)).toBe(expected);
-  },
-);

@@ -1,8 +1,12 @@
-import { buildJourney } from '../../../../../test/factories/journey.factory';
-import { buildTestApp } from '../../../../../test/factories/services.factory';
+import {
+  buildTestApp,
+  openJourneyOnServer,
+} from '../../../../../test/factories/services.factory';
 import {
   blockNextRequest,
+  buildRingingJourney,
   buildTestJourney,
+  cancelJourneyOnServer,
   emitFix,
   relaunchApp,
   repeatFix,
@@ -10,12 +14,9 @@ import {
   ROUTES,
   selectState,
   setOnline,
-  triggerStopCheckIn,
 } from '../../../../../test/factories/simulation';
-import { START_TIME_MS } from '../../../../../test/fakes/fake-clock';
-import { serveJourney } from '../../../../../test/fakes/fake-journey-api';
 import { buildErrorReply } from '../../../../../test/fakes/fake-server';
-import { MINUTE_MS, toTimestamp } from '../../../../core/domain';
+import { MINUTE_MS } from '../../../../core/domain';
 import { selectJourney } from '../../store/journey.selector';
 
 // The timers never run, as in the background on Android.
@@ -64,9 +65,7 @@ describe('launch', () => {
   });
 
   it('resumes a ring for its remaining time', async () => {
-    const previousApp = await buildTestJourney();
-    await setOnline(previousApp, false);
-    await triggerStopCheckIn(previousApp);
+    const previousApp = await buildRingingJourney({ isOnline: false });
     await previousApp.adapters.clock.advanceTime(20_000);
 
     const app = await relaunchApp(previousApp);
@@ -77,8 +76,7 @@ describe('launch', () => {
   });
 
   it('does not ring an answered check-in again', async () => {
-    const previousApp = await buildTestJourney();
-    await triggerStopCheckIn(previousApp);
+    const previousApp = await buildRingingJourney();
     await setOnline(previousApp, false);
     await previousApp.services.checkIn.answerCheckIn(1, 'ok');
 
@@ -88,8 +86,7 @@ describe('launch', () => {
   });
 
   it('reports a check-in that timed out while the app was closed', async () => {
-    const previousApp = await buildTestJourney();
-    await triggerStopCheckIn(previousApp);
+    const previousApp = await buildRingingJourney();
     const { clock } = previousApp.adapters;
     clock.setTimeMs(clock.getTimeMs() + MINUTE_MS);
 
@@ -100,12 +97,7 @@ describe('launch', () => {
 
   it('loads an open journey that only the server knows', async () => {
     const previousApp = await buildTestApp();
-    serveJourney(
-      previousApp.server,
-      previousApp.adapters.clock,
-      buildJourney(),
-    );
-    previousApp.server.setReply('GET /journeys/current', buildJourney());
+    openJourneyOnServer(previousApp);
 
     const app = await relaunchApp(previousApp);
 
@@ -114,10 +106,7 @@ describe('launch', () => {
 
   it('ends a journey that was cancelled elsewhere', async () => {
     const previousApp = await buildTestJourney();
-    previousApp.api.applyCommand({
-      type: 'cancel',
-      occurredAt: toTimestamp(START_TIME_MS),
-    });
+    cancelJourneyOnServer(previousApp);
 
     const app = await relaunchApp(previousApp);
 

@@ -1,39 +1,40 @@
 import { buildRecipient } from '../../../../../test/factories/journey.factory';
 import {
   buildTestJourney,
+  cancelJourneyOnServer,
   emitFix,
   getUpdateTitles,
   ROUTES,
   selectState,
   setOnline,
 } from '../../../../../test/factories/simulation';
-import { START_TIME_MS } from '../../../../../test/fakes/fake-clock';
 import {
   buildErrorReply,
   StatusReply,
 } from '../../../../../test/fakes/fake-server';
-import { toTimestamp } from '../../../../core/domain';
 import { selectAlert } from '../../store/delivery.selector';
 import { selectJourney } from '../../store/journey.selector';
 
 jest.useFakeTimers();
 
 describe('rejected alert', () => {
-  async function buildEndedJourney() {
+  async function sendAlertAfterEnd() {
     const app = await buildTestJourney();
     await emitFix(app, 0);
-    app.api.applyCommand({
-      type: 'cancel',
-      occurredAt: toTimestamp(START_TIME_MS),
-    });
+    cancelJourneyOnServer(app);
     await app.services.journey.sendAlert();
     return app;
   }
 
   it('is reported when the journey had ended', async () => {
-    const app = await buildEndedJourney();
+    const app = await sendAlertAfterEnd();
 
     expect(selectState(app, selectAlert)?.delivery).toBe('rejected');
+  });
+
+  it('is notified', async () => {
+    const app = await sendAlertAfterEnd();
+
     expect(getUpdateTitles(app)).toEqual(['Your alert was not sent']);
   });
 
@@ -47,7 +48,7 @@ describe('rejected alert', () => {
   });
 
   it('can be sent by SMS with the last position', async () => {
-    const app = await buildEndedJourney();
+    const app = await sendAlertAfterEnd();
 
     await app.services.journey.composeFallbackSms();
 
@@ -57,7 +58,7 @@ describe('rejected alert', () => {
   });
 
   it('is erased with the journey when dismissed', async () => {
-    const app = await buildEndedJourney();
+    const app = await sendAlertAfterEnd();
 
     await app.services.journey.dismissJourney();
 

@@ -10,12 +10,14 @@ import { selectIsRestored } from '../../../sync/store/sync.selector';
 
 jest.useFakeTimers();
 
+const flushPromises = () => jest.advanceTimersByTimeAsync(0);
+
 /** Does not wait for the listeners, which a blocked storage keeps pending. */
 async function emitTicks({ adapters }: TestJourney, tickCount: number) {
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
   for (let index = 0; index < tickCount; index++) {
     void adapters.clock.advanceTime(1000);
-    await jest.advanceTimersByTimeAsync(0);
+    await flushPromises();
   }
 }
 
@@ -29,7 +31,7 @@ describe('storage that is unreadable at launch', () => {
     previousApp.adapters.keyValueStorage.isReadable = false;
     const app = restartProcess(previousApp);
     void app.services.launch();
-    await emitTicks(app, 0);
+    await flushPromises();
     return app;
   }
 
@@ -95,7 +97,7 @@ describe('storage write that never settles', () => {
 
     for (let minuteCount = 0; minuteCount <= 5; minuteCount++) {
       void emitFix(app, 60_000);
-      await emitTicks(app, 0);
+      await flushPromises();
     }
 
     expect(app.adapters.checkInNotifier.activeRing?.sequenceNumber).toBe(1);

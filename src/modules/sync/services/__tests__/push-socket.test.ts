@@ -2,10 +2,9 @@ import { buildTestApp } from '../../../../../test/factories/services.factory';
 import {
   buildTestJourney,
   emitFix,
+  openCheckInOnServer,
   setOnline,
 } from '../../../../../test/factories/simulation';
-import { START_TIME_MS } from '../../../../../test/fakes/fake-clock';
-import { toTimestamp } from '../../../../core/domain';
 
 jest.useFakeTimers();
 
@@ -27,18 +26,13 @@ it('sends the token as its first message, not in the URL', async () => {
 });
 
 it('rings a pushed check-in before the next upload is due', async () => {
-  const { server, api, adapters } = await buildTestJourney();
-  api.applyCommand({
-    type: 'checkIn',
-    outcome: 'pending',
-    sequenceNumber: 1,
-    occurredAt: toTimestamp(START_TIME_MS),
-  });
+  const app = await buildTestJourney();
+  openCheckInOnServer(app);
 
-  server.sockets[0]?.onmessage?.();
+  app.server.sockets[0]?.onmessage?.();
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(adapters.checkInNotifier.activeRing?.timeoutMs).toBe(60_000);
+  expect(app.adapters.checkInNotifier.activeRing?.timeoutMs).toBe(60_000);
 });
 
 it.each([

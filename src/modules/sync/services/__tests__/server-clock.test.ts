@@ -1,5 +1,8 @@
 import { buildJourney } from '../../../../../test/factories/journey.factory';
-import { buildTestApp } from '../../../../../test/factories/services.factory';
+import {
+  buildTestApp,
+  openJourneyOnServer,
+} from '../../../../../test/factories/services.factory';
 import {
   emitFix,
   relaunchApp,
@@ -10,7 +13,6 @@ import {
   createFakeClock,
   START_TIME_MS,
 } from '../../../../../test/fakes/fake-clock';
-import { serveJourney } from '../../../../../test/fakes/fake-journey-api';
 import type { RequestHandler } from '../../../../../test/fakes/fake-server';
 import { DAY_MS, HOUR_MS, toTimestamp } from '../../../../core/domain';
 
@@ -19,8 +21,7 @@ jest.useFakeTimers();
 async function buildJourneyWithClockError(clockErrorMs: number) {
   const app = await buildTestApp();
   const actualClock = createFakeClock();
-  const api = serveJourney(app.server, actualClock, buildJourney());
-  app.server.setReply('GET /journeys/current', buildJourney());
+  const api = openJourneyOnServer(app, buildJourney(), actualClock);
   app.adapters.clock.setTimeMs(START_TIME_MS + clockErrorMs);
   await app.services.journey.retrySync();
   return { ...app, api, actualClock };

@@ -11,7 +11,6 @@ import {
   LOST_REPLY,
   StatusReply,
 } from '../../../../../test/fakes/fake-server';
-import { MINUTE_MS } from '../../../../core/domain';
 import {
   selectIsOffline,
   selectRejectionMessage,
@@ -56,6 +55,14 @@ describe('retry', () => {
     await app.adapters.clock.advanceTime(30_000);
 
     expect(app.api.receivedPoints).toHaveLength(3);
+  });
+
+  it('clears the offline state when it succeeds', async () => {
+    const app = await buildBacklog(3);
+    app.server.isReachable = true;
+
+    await app.adapters.clock.advanceTime(30_000);
+
     expect(selectState(app, selectIsOffline)).toBe(false);
   });
 
@@ -131,61 +138,5 @@ describe('unsent work', () => {
     await setOnline(app, true);
 
     expect(selectState(app, selectUnsentWork)).toBeNull();
-  });
-});
-
-describe('no-signal warning', () => {
-  it('is scheduled 8 min after the start', async () => {
-    const app = await buildTestJourney();
-
-    expect(app.adapters.checkInNotifier.noSignalWarning?.delayMs).toBe(
-      8 * MINUTE_MS,
-    );
-  });
-
-  it('is postponed by an acknowledged point', async () => {
-    const app = await buildTestJourney();
-    const scheduleWarning = jest.spyOn(
-      app.adapters.checkInNotifier,
-      'scheduleNoSignalWarning',
-    );
-
-    await emitFix(app, 15_000);
-
-    expect(scheduleWarning).toHaveBeenCalledWith(
-      expect.anything(),
-      8 * MINUTE_MS,
-    );
-  });
-
-  it(`is postponed by "I'm safe", which restarts the server's timer`, async () => {
-    const app = await buildTestJourney();
-    await app.services.journey.sendAlert();
-    await app.adapters.clock.advanceTime(MINUTE_MS);
-    const scheduleWarning = jest.spyOn(
-      app.adapters.checkInNotifier,
-      'scheduleNoSignalWarning',
-    );
-
-    await app.services.journey.resolveAlert();
-
-    expect(scheduleWarning).toHaveBeenCalledWith(
-      expect.anything(),
-      8 * MINUTE_MS,
-    );
-  });
-
-  it('is postponed neither by an empty batch nor by an unsent point', async () => {
-    const app = await buildTestJourney();
-    const scheduleWarning = jest.spyOn(
-      app.adapters.checkInNotifier,
-      'scheduleNoSignalWarning',
-    );
-
-    await app.adapters.clock.advanceTime(15_000);
-    await setOnline(app, false);
-    await emitFix(app, 15_000);
-
-    expect(scheduleWarning).not.toHaveBeenCalled();
   });
 });

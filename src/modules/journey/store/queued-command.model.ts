@@ -20,15 +20,23 @@ export type QueuedCommand = PhoneCommand & {
   answerPoint?: LocationPoint | null;
 };
 
+/** The conditional type applies `Omit` to each member of the union separately. */
 export type CommandInput<Command = PhoneCommand> = Command extends unknown
   ? Omit<Command, 'id' | 'occurredAt'>
   : never;
 
-export function isAlertCommand(command: QueuedCommand): boolean {
+/** "Alert my people" or "I need help". */
+export function isHelpCommand(command: QueuedCommand): boolean {
   return (
     command.type === 'alert' ||
-    (command.type === 'checkIn' &&
-      (command.outcome === 'help' || command.outcome === 'missed'))
+    (command.type === 'checkIn' && command.outcome === 'help')
+  );
+}
+
+export function isAlertCommand(command: QueuedCommand): boolean {
+  return (
+    isHelpCommand(command) ||
+    (command.type === 'checkIn' && command.outcome === 'missed')
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './interfaces/subscription.interface';
+import type { Unsubscribe } from '../interfaces/subscription.interface';
 
 export interface ListenerSet<Event> {
   subscribe(listener: (event: Event) => unknown): Unsubscribe;

@@ -1,8 +1,8 @@
 import BackgroundGeolocation from 'react-native-background-geolocation';
 import { SAMPLING_INTERVAL_MS } from '../../domain';
 import type { LocationFix } from '../../interfaces/location-tracker.interface';
-import type { ListenerSet } from '../../listener-set';
-import { requestFix } from './location-fix';
+import type { ListenerSet } from '../../utils/listener-set.util';
+import { requestFix } from './location-fix.util';
 
 const SUSPENSION_DELAY_MS = 25_000;
 

@@ -1,5 +1,5 @@
-import type { Clock } from '../core/interfaces/clock.interface';
-import { waitForTick } from '../core/wait-for-tick';
+import type { Clock } from '../interfaces/clock.interface';
+import { waitForTick } from './clock.util';
 
 const MAX_READ_RETRY_COUNT = 10;
 

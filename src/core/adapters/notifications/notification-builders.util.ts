@@ -17,8 +17,8 @@ import {
   type ActionGroup,
   CHECK_IN_ACTIONS,
   SHARING_ACTIONS,
-} from './notification-actions';
-import { CHANNELS, RINGTONE_NAME } from './notification-channels';
+} from './notification-actions.util';
+import { CHANNELS, RINGTONE_NAME } from './notification-channels.config';
 
 const OPEN_APP_ACTION = { id: 'default' };
 

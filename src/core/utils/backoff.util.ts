@@ -1,4 +1,5 @@
-import type { Clock } from '../../../core/interfaces/clock.interface';
+import type { Clock } from '../interfaces/clock.interface';
+import { hasElapsed } from './clock.util';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -8,15 +9,6 @@ interface Backoff {
   canAttempt(): boolean;
   recordFailure(): void;
   resetDelay(): void;
-}
-
-/** Also true when the device clock was set back, which would otherwise extend the wait. */
-export function hasElapsed(
-  clock: Clock,
-  sinceMs: number,
-  durationMs: number,
-): boolean {
-  return Math.abs(clock.getTimeMs() - sinceMs) >= durationMs;
 }
 
 export function createBackoff(clock: Clock): Backoff {
