@@ -139,6 +139,16 @@ test('an alert offers a call to the traveller', async ({
   );
 });
 
+test('an alert says when its position is stale', async ({
+  page,
+  account,
+  devApi,
+}) => {
+  await showLivePageState({ page, account, devApi }, 'alert-no-signal');
+
+  await expect(page.getByText('Maya may have moved since then')).toBeVisible();
+});
+
 test('the coordinates can be copied', async ({
   page,
   context,

@@ -1,8 +1,10 @@
 import type { VNode } from 'preact';
 import type { OpenShareState } from '../api/api.types.ts';
 import { getMapLinks } from '../status/map-links.ts';
+import { describePositionProblem } from '../status/notices.ts';
 import { getTravellerName } from '../status/status.ts';
 import { Icon } from './icon.component.tsx';
+import { NoticeBanner } from './notice-banner.component.tsx';
 
 const MAX_BUTTON_NAME_LENGTH = 20;
 
@@ -13,6 +15,7 @@ interface AlertActionsProps {
 
 export function AlertActions({ journey, phoneE164 }: AlertActionsProps): VNode {
   const name = getTravellerName(journey);
+  const positionProblem = describePositionProblem(journey);
   return (
     <>
       <div class="actions">
@@ -41,6 +44,7 @@ export function AlertActions({ journey, phoneE164 }: AlertActionsProps): VNode {
         <strong>No answer? Call your local emergency number.</strong> Waylight
         has not contacted emergency services.
       </p>
+      {positionProblem && <NoticeBanner {...positionProblem} />}
     </>
   );
 }

@@ -52,6 +52,8 @@ export function LivePage({ sharePath }: { sharePath: string }): VNode {
               <div />
               <div />
               <div />
+              <div />
+              <div />
             </div>
           )}
           {status.kind === 'unreachable' && (

@@ -1,14 +1,7 @@
 import type { VNode } from 'preact';
 import type { Notice } from '../status/notices.ts';
 import type { Status } from '../status/status.ts';
-import { Icon, type IconName } from './icon.component.tsx';
-
-const NOTICE_ICONS: Record<Notice['kind'], IconName> = {
-  offline: 'cloudOffline',
-  noPosition: 'locate',
-  stalePosition: 'time',
-  alertResolved: 'checkmarkCircle',
-};
+import { NoticeBanner } from './notice-banner.component.tsx';
 
 interface StatusSummaryProps {
   status: Status;
@@ -29,13 +22,8 @@ export function StatusSummary({ status, notices }: StatusSummaryProps): VNode {
         <h1>{status.heading}</h1>
         {status.detail && <p class="status-detail">{status.detail}</p>}
       </div>
-      {notices.map(({ kind, tone, title, text }) => (
-        <div key={kind} class={`notice tone-${tone}`}>
-          <Icon name={NOTICE_ICONS[kind]} />
-          <p>
-            <strong>{title}</strong> {text}
-          </p>
-        </div>
+      {notices.map(notice => (
+        <NoticeBanner key={notice.kind} {...notice} />
       ))}
     </div>
   );

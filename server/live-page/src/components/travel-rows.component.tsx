@@ -46,18 +46,29 @@ function VehicleRow({ mode, vehicle }: VehicleRowProps): VNode {
 export function TravelRows({ journey }: { journey: OpenShareState }): VNode {
   const { state, mode, vehicle, destination } = journey;
   const { label, icon } = MODE_APPEARANCES[mode];
-  // On the way, the heading names the destination and the vehicle row the mode.
-  const showsDestination = !vehicle || state !== 'active';
+  const vehicleRow = vehicle && <VehicleRow mode={mode} vehicle={vehicle} />;
+  const address = isolateName(destination.formatted);
+
+  // On the way, the heading already names the destination.
+  if (state === 'active') {
+    return (
+      vehicleRow ?? (
+        <DetailRow
+          icon={icon}
+          title={label}
+          caption={address && `Destination: ${address}`}
+        />
+      )
+    );
+  }
   return (
     <>
-      {vehicle && <VehicleRow mode={mode} vehicle={vehicle} />}
-      {showsDestination && (
-        <DetailRow
-          icon={vehicle ? 'flag' : icon}
-          title={`${label} ${formatDestination(destination.label)}`}
-          caption={<bdi>{destination.formatted}</bdi>}
-        />
-      )}
+      {vehicleRow}
+      <DetailRow
+        icon={vehicle ? 'flag' : icon}
+        title={`${label} ${formatDestination(destination.label)}`}
+        caption={address}
+      />
     </>
   );
 }

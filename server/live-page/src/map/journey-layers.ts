@@ -4,13 +4,9 @@ import type { LatLng } from '../../../src/domain/location.ts';
 import type { MapScene } from './map-scene.ts';
 
 const SOURCE_ID = 'journey';
+const ROUTE_LAYER_ID = 'journey-route';
 const DESTINATION_MARKER_PX = 34;
 const COLORS = { route: '#1B9BD7', travelled: '#94A3B8' };
-// Street names are drawn over the route. The wide layer keeps it continuous behind them.
-const LINE_LAYERS = [
-  { id: 'journey-route-halo', widthPx: 17, opacity: 0.18 },
-  { id: 'journey-route', widthPx: 5, opacity: 1 },
-];
 
 /** Keeps longitudes within 180° of the first, so a line can cross the antimeridian. */
 export function convertToPositions(coordinates: LatLng[]): [number, number][] {
@@ -67,32 +63,33 @@ function addLabelCollisionLayer(map: MapLibreMap): void {
   });
 }
 
+/** The route covers the labels, except in an alert, when the viewer needs the name of the street. */
+function orderRouteLayer(map: MapLibreMap, { isAlerting }: MapScene): void {
+  const firstLabelLayerId = map
+    .getLayersOrder()
+    .find(id => map.getLayer(id)?.type === 'symbol');
+  map.moveLayer(ROUTE_LAYER_ID, isAlerting ? firstLabelLayerId : undefined);
+}
+
 /** Adds the route to a style that has just loaded. */
 export function addJourneyLayers(map: MapLibreMap, scene: MapScene): void {
   map.addSource(SOURCE_ID, { type: 'geojson', data: createFeatures(scene) });
-  const firstLabelLayerId = map
-    .getStyle()
-    .layers.find(({ type }) => type === 'symbol')?.id;
-  for (const { id, widthPx, opacity } of LINE_LAYERS) {
-    map.addLayer(
-      {
-        id,
-        type: 'line',
-        source: SOURCE_ID,
-        filter: ['==', ['geometry-type'], 'LineString'],
-        layout: { 'line-cap': 'round', 'line-join': 'round' },
-        paint: {
-          'line-color': ['get', 'color'],
-          'line-width': widthPx,
-          'line-opacity': opacity,
-        },
-      },
-      firstLabelLayerId,
-    );
-  }
+  map.addLayer({
+    id: ROUTE_LAYER_ID,
+    type: 'line',
+    source: SOURCE_ID,
+    filter: ['==', ['geometry-type'], 'LineString'],
+    layout: { 'line-cap': 'round', 'line-join': 'round' },
+    paint: { 'line-color': ['get', 'color'], 'line-width': 6 },
+  });
   addLabelCollisionLayer(map);
+  orderRouteLayer(map, scene);
 }
 
 export function updateJourneyLayers(map: MapLibreMap, scene: MapScene): void {
-  void map.getSource<GeoJSONSource>(SOURCE_ID)?.setData(createFeatures(scene));
+  const source = map.getSource<GeoJSONSource>(SOURCE_ID);
+  if (source) {
+    void source.setData(createFeatures(scene));
+    orderRouteLayer(map, scene);
+  }
 }

@@ -26,7 +26,9 @@ export function isPositionStale({
   );
 }
 
-function describePositionProblem(journey: OpenShareState): Notice | null {
+export function describePositionProblem(
+  journey: OpenShareState,
+): Notice | null {
   const { position, alert, timeZone } = journey;
   const name = getTravellerName(journey);
   if (!position) {
@@ -51,6 +53,7 @@ function describePositionProblem(journey: OpenShareState): Notice | null {
   };
 }
 
+/** The notices under the heading. An alert shows a position problem after its actions instead. */
 export function listNotices(
   journey: OpenShareState,
   hasPollFailed: boolean,
@@ -66,7 +69,7 @@ export function listNotices(
     });
   }
   const positionProblem = describePositionProblem(journey);
-  if (positionProblem) {
+  if (positionProblem && !journey.alert) {
     notices.push(positionProblem);
   }
   if (alertResolvedAt && journey.state === 'active') {

@@ -113,7 +113,9 @@ function describeArrival(
     heading: arrival.isAutomatic
       ? `${name}'s phone reached ${isolateName(destinationLabel)}`
       : `${name} made it ${formatDestination(destinationLabel)}`,
-    detail: 'Location sharing has stopped. Thank you for looking out for them.',
+    detail: arrival.isAutomatic
+      ? "They haven't confirmed it themselves. Location sharing has stopped."
+      : 'Location sharing has stopped. Thank you for looking out for them.',
   };
 }
 

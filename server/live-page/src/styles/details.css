@@ -7,13 +7,21 @@
 }
 
 .skeleton {
-  grid-template-rows: 56px 56px 120px;
+  grid-template-rows: 26px 28px 6px 40px 68px;
 
   > div {
     border-radius: var(--card-radius);
     background: var(--border);
     opacity: 0.7;
     animation: fade-skeleton 900ms ease-in-out infinite alternate;
+  }
+
+  > :nth-child(1) {
+    width: 32%;
+  }
+
+  > :nth-child(2) {
+    width: 76%;
   }
 }
 

@@ -94,7 +94,10 @@
 .notice {
   display: flex;
   gap: 10px;
-  margin-inline: var(--gutter);
+
+  .summary & {
+    margin-inline: var(--gutter);
+  }
 }
 
 .illustration {
