@@ -72,8 +72,8 @@ test('A person is deleted after a confirmation', async ({
   await openTab(page, 'People');
 
   await pressButton(page, /^Jo,/);
-  await pressButton(page, 'Delete person');
-  await pressButton(page, 'Delete');
+  await pressButton(page, 'Remove person');
+  await pressButton(page, 'Remove');
 
   await expect(
     page.getByRole('heading', { name: 'Add someone you trust' }),

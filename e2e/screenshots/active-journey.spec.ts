@@ -102,7 +102,7 @@ test('A taxi ride that goes offline', async ({ page, phone, account }) => {
   await phone.skipTime(5);
   await captureJourneyState(page, 'active-alert-unsent', 'Alert not sent yet');
 
-  await pressButton(page, 'Call');
+  await pressButton(page, 'Call them');
   await captureJourneyState(page, 'active-call', 'Who do you want to call?');
 
   await pressButton(page, 'Call Mum');
@@ -169,7 +169,7 @@ test('Ten long names', async ({ page, phone, account }) => {
   await phone.launch(account);
   await planJourney(page);
   await page.getByRole('checkbox').nth(4).scrollIntoViewIfNeeded();
-  await captureJourneyState(page, 'new-journey-long-names', /arrive \d/);
+  await captureJourneyState(page, 'new-journey-long-names', /arrive\s\d/);
 
   await submitJourney(page);
   await pressButton(page, /^Delivery details/);

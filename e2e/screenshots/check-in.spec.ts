@@ -54,7 +54,7 @@ test('An offline check-in off the route', async ({ page, phone }) => {
     'Alert not sent yet',
   );
 
-  await pressButton(page, 'Call');
+  await pressButton(page, 'Call them');
   await captureJourneyState(page, 'check-in-call', 'Who do you want to call?');
 });
 

@@ -32,6 +32,15 @@ test('Destination search', async ({ page, phone, account }) => {
   await page.getByLabel('Search for a place').fill('qqqqxx');
   await captureJourneyState(page, 'new-journey-no-results', 'No places found');
 
+  await phone.update({ isOnline: false });
+  await page.getByLabel('Search for a place').fill('library');
+  await captureJourneyState(
+    page,
+    'new-journey-search-offline',
+    "You're offline",
+  );
+
+  await phone.update({ isOnline: true });
   await pressButton(page, 'Choose on the map');
   await captureJourneyState(page, 'new-journey-pin', 'Larkhaven');
 });
@@ -45,14 +54,17 @@ test('New Journey form', async ({ page, phone, account, devApi }) => {
   );
   await phone.launch(account);
   await planJourney(page);
-  await captureJourneyState(page, 'new-journey-route', /arrive \d/);
+  await captureJourneyState(page, 'new-journey-route', /arrive\s\d/);
 
   await page.getByRole('radio', { name: 'Transit' }).click();
-  await captureJourneyState(page, 'new-journey-transit', /About \d/);
+  await captureJourneyState(page, 'new-journey-transit', /About\s\d/);
 
   await page.getByRole('radio', { name: 'Taxi' }).click();
+  await captureJourneyState(page, 'new-journey-taxi', /arrive\s\d/);
+
+  await pressButton(page, /Add the vehicle/);
   await fillVehicle(page);
-  await captureJourneyState(page, 'new-journey-vehicle', /arrive \d/);
+  await captureJourneyState(page, 'new-journey-vehicle', /arrive\s\d/);
 
   for (const { name } of people) {
     await page.getByRole('checkbox', { name }).click();
@@ -92,6 +104,12 @@ test('New Journey warnings', async ({ page, phone, account }) => {
   });
   await pressButton(page, 'Close');
   await planJourney(page);
+  await captureJourneyState(
+    page,
+    'new-journey-permissions',
+    'Notifications are off',
+  );
+
   await page.getByText("You're already there").scrollIntoViewIfNeeded();
   await captureJourneyState(
     page,

@@ -56,7 +56,7 @@ test('list and editing', async ({ page, phone, account, devApi }) => {
   await pressButton(page, /^Sam,/);
   await captureState(page, 'people-edit');
 
-  await pressButton(page, 'Delete person');
+  await pressButton(page, 'Remove person');
   await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.9 });
   await captureState(page, 'people-delete');
 

@@ -6,6 +6,7 @@ import {
 } from './layout-checks';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
+const LARGE_VIEWPORT = { width: 430, height: 932 };
 
 /** Waits until no element has moved for several frames, as a sheet does after a resize. */
 async function waitForStableLayout(page: Page) {
@@ -45,8 +46,9 @@ async function saveScreenshot(page: Page, fileName: string) {
 }
 
 /**
- * Writes `screenshots/NAME.light.png`, `.dark.png`, `.large-text.png` and, at
- * 320×568, `.small.png`. Checks the texts and controls of each.
+ * Writes `screenshots/NAME.light.png`, `.dark.png`, `.large-text.png`,
+ * `.small.png` (320×568) and `.large.png` (430×932). Checks the texts and
+ * controls of each.
  */
 export async function captureState(page: Page, name: string) {
   const viewport = page.viewportSize()!;
@@ -62,5 +64,7 @@ export async function captureState(page: Page, name: string) {
   await runWithLargeText(page, () =>
     checkLayout(page, `${name}, small with large text`),
   );
+  await page.setViewportSize(LARGE_VIEWPORT);
+  await saveScreenshot(page, `${name}.large`);
   await page.setViewportSize(viewport);
 }

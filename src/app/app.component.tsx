@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -8,7 +7,7 @@ import { CheckInGate } from '../modules/check-in/components/check-in-gate.compon
 import { selectIsRestored } from '../modules/sync/store/sync.selector';
 import { navigationThemes } from '../navigation/navigation.theme';
 import { RootNavigator } from '../navigation/root.navigator';
-import { ToastHost } from '../shared/components';
+import { SheetHost, ToastHost } from '../shared/components';
 import { useAdapters } from '../shared/context/adapters.context';
 import { useTheme } from '../shared/theme';
 import { useAppSelector } from '../store/hooks';
@@ -39,9 +38,9 @@ function AppContent(): ReactElement {
             theme={navigationThemes[colorScheme]}
             documentTitle={{ enabled: false }}
           >
-            <PortalProvider>
+            <SheetHost>
               <RootNavigator />
-            </PortalProvider>
+            </SheetHost>
           </NavigationContainer>
           <ToastHost />
         </ErrorBoundary>

@@ -21,6 +21,7 @@ export function Badge({ label, tone }: BadgeProps): ReactElement {
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     paddingHorizontal: spacing.sm + spacing.xxs,
     paddingVertical: spacing.xs,
     borderRadius: radii.sheet,

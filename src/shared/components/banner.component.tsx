@@ -4,6 +4,7 @@ import { useAnnouncement } from '../hooks/use-announcement.hook';
 import { radii, spacing, useTheme, type Tone } from '../theme';
 import { AppText } from './app-text.component';
 import { Icon, type IconName } from './icon.component';
+import { InlineIcon } from './inline-icon.component';
 import { Touchable } from './touchable.component';
 
 interface BannerProps {
@@ -29,7 +30,7 @@ export function Banner({
     <View
       style={[styles.banner, action && styles.withAction, { backgroundColor }]}
     >
-      <Icon name={icon} color={color} />
+      <InlineIcon name={icon} textVariant="label" color={color} />
       <View style={styles.content}>
         <View
           accessible

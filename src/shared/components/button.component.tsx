@@ -95,7 +95,7 @@ export function Button({
 const useStyles = createThemedStyles(({ colors }) => {
   const outline = {
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   };
   return {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/use-announcement.hook';
 import { spacing } from '../theme';
 import { AppText } from './app-text.component';
-import { Icon } from './icon.component';
+import { InlineIcon } from './inline-icon.component';
 
 interface FieldMessageProps {
   hint?: string;
@@ -19,7 +19,12 @@ export function FieldMessage({
   if (error) {
     return (
       <View style={styles.row}>
-        <Icon name="alert-circle" size={18} color="dangerText" />
+        <InlineIcon
+          name="alert-circle"
+          textVariant="caption"
+          size={18}
+          color="dangerText"
+        />
         <AppText
           role="alert"
           variant="caption"

@@ -7,7 +7,7 @@ import { useTheme, type ColorName } from '../theme';
 
 export type IconName = IoniconsIconName;
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;

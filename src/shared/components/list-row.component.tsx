@@ -14,7 +14,7 @@ interface ListRowProps extends Pick<
   titleColor?: ColorName;
   subtitle?: ReactNode;
   leading?: ReactNode;
-  /** Stands beside the text, or below it when the row is narrow. */
+  /** Stands beside the text, or below it when a narrow row has no room. */
   badge?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
@@ -38,22 +38,21 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <AppText variant="headline" color={titleColor}>
-          {title}
-        </AppText>
-        {typeof subtitle === 'string' ? (
-          <AppText variant="caption" color="textMuted">
-            {subtitle}
+      <View style={[styles.body, isNarrow && styles.wrappingBody]}>
+        <View style={styles.text}>
+          <AppText variant="headline" color={titleColor}>
+            {title}
           </AppText>
-        ) : (
-          subtitle
-        )}
-        {isNarrow && badge ? (
-          <View style={styles.badgeBelow}>{badge}</View>
-        ) : null}
+          {typeof subtitle === 'string' ? (
+            <AppText variant="caption" color="textMuted">
+              {subtitle}
+            </AppText>
+          ) : (
+            subtitle
+          )}
+        </View>
+        {badge}
       </View>
-      {!isNarrow && badge}
       {trailing}
       {hasChevron && (
         <Icon name="chevron-forward" size={18} color="textMuted" />
@@ -84,6 +83,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1, gap: spacing.xxs },
-  badgeBelow: { alignItems: 'flex-start', marginTop: spacing.xs },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  wrappingBody: { flexWrap: 'wrap' },
+  text: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
 });

@@ -34,15 +34,21 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const isScrollable = Math.round(contentHeight - viewportHeight) > spacing.lg;
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
-      {header}
+      {header ? (
+        <View style={[styles.header, isScrolled && styles.dividedHeader]}>
+          {header}
+        </View>
+      ) : null}
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         contentContainerStyle={[
           styles.content,
           Boolean(header) && styles.belowHeader,
@@ -66,6 +72,8 @@ export function Screen({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  header: { borderBottomWidth: 1, borderBottomColor: colors.background },
+  dividedHeader: { borderBottomColor: colors.border },
   content: {
     flexGrow: 1,
     gap: spacing.lg,

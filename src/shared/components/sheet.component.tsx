@@ -17,6 +17,7 @@ import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '../hooks/use-hardware-back.hook';
 import { createThemedStyles, radii, spacing } from '../theme';
+import { useSheetRegistration } from './sheet-host.component';
 
 const EXIT_ANIMATION = FadeOut.duration(150);
 
@@ -63,6 +64,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   useHardwareBack(isOpen, onClose);
+  useSheetRegistration(isOpen);
 
   useEffect(() => {
     if (!isOpen) {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
 import { useAnnouncement } from '../hooks/use-announcement.hook';
-import { createThemedStyles, radii, shadows, spacing } from '../theme';
+import { createThemedStyles, radii, shadows, sizes, spacing } from '../theme';
 import { AppText } from './app-text.component';
 import { Icon } from './icon.component';
 
@@ -14,6 +14,7 @@ function ToastCard({
   type,
   text1,
   isVisible,
+  hide,
 }: ToastConfigParams<unknown>): ReactElement | null {
   const styles = useStyles();
   const isError = type === 'error';
@@ -22,11 +23,11 @@ function ToastCard({
     return null;
   }
   return (
-    <View
-      accessible
+    <Pressable
       role={isError ? 'alert' : 'status'}
       aria-hidden={!isVisible}
       style={styles.card}
+      onPress={() => hide()}
     >
       <Icon
         name={isError ? 'warning' : 'checkmark-circle'}
@@ -35,7 +36,7 @@ function ToastCard({
       <AppText variant="label" color="background" style={styles.message}>
         {text1}
       </AppText>
-    </View>
+    </Pressable>
   );
 }
 
@@ -46,18 +47,20 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    maxWidth: '92%',
+    gap: spacing.md,
+    alignSelf: 'stretch',
+    minHeight: sizes.appBar,
+    marginHorizontal: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.sheet,
+    borderRadius: radii.card,
     backgroundColor: colors.textPrimary,
     boxShadow: shadows.floating,
   },

@@ -17,6 +17,7 @@ import {
   RoadworksScene,
   SearchScene,
 } from './states.illustration';
+import { VehicleScene } from './vehicle.illustration';
 
 const SCENES = {
   greeting: GreetingScene,
@@ -27,6 +28,7 @@ const SCENES = {
   emergencyCall: EmergencyCallScene,
   people: PeopleScene,
   journey: JourneyScene,
+  vehicle: VehicleScene,
   search: SearchScene,
   offline: OfflineScene,
   error: RoadworksScene,

@@ -5,10 +5,6 @@ const COUNTRY_NAMES: Record<string, string> = countryNames;
 
 export const PHONE_NUMBER_PLACEHOLDER = '+44 7700 …';
 
-export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
-}
-
 /** "+34 612 34 56 78 · Spain", or undefined while `text` is not a valid number. */
 export function describePhoneNumber(text: string): string | undefined {
   const result = parsePhoneNumber(text);

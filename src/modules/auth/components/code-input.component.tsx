@@ -83,7 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: `0 0 0 3px ${colors.primaryTint}`,
   },
   invalid: { borderColor: colors.dangerText },
-  disabled: { borderColor: colors.border, backgroundColor: colors.neutralTint },
+  disabled: { backgroundColor: colors.background, opacity: 0.6 },
   caret: { width: 2, height: 24, backgroundColor: colors.focus },
   // iOS delivers no touches to a view whose opacity is 0.01 or less.
   input: { ...StyleSheet.absoluteFill, opacity: 0.02, color: colors.surface },

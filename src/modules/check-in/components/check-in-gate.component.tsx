@@ -1,6 +1,6 @@
-import { PortalProvider } from '@gorhom/portal';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
+import { SheetHost } from '../../../shared/components';
 import { useHardwareBack } from '../../../shared/hooks/use-hardware-back.hook';
 import { ColorSchemeOverride } from '../../../shared/theme';
 import { useAppSelector } from '../../../store/hooks';
@@ -41,13 +41,13 @@ export function CheckInGate({ children }: PropsWithChildren): ReactElement {
         >
           <StatusBar barStyle="light-content" />
           <ColorSchemeOverride value="dark">
-            <PortalProvider>
+            <SheetHost>
               {checkIn ? (
                 <CheckInScreen checkIn={checkIn} />
               ) : (
                 <MissedCheckInScreen />
               )}
-            </PortalProvider>
+            </SheetHost>
           </ColorSchemeOverride>
         </View>
       )}

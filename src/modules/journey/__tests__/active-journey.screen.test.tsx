@@ -166,6 +166,17 @@ describe('connection', () => {
     expect(screen.queryByText("An update didn't go through")).toBeNull();
   });
 
+  it('marks the sharing notice as paused without location permission', async () => {
+    const app = await buildTestApp();
+    app.adapters.permissions.statuses.location = 'blocked';
+
+    await renderJourney({}, app);
+
+    expect(
+      await screen.findByText('Paused until location is on'),
+    ).toBeOnTheScreen();
+  });
+
   it('warns when location permission is revoked', async () => {
     const app = await buildTestApp();
     app.adapters.permissions.statuses.location = 'blocked';

@@ -168,7 +168,7 @@ describe('an unconfirmed alert', () => {
   it('asks which of several recipients to call', async () => {
     const { adapters } = await renderUnsentAlert();
 
-    await pressButton('Call');
+    await pressButton('Call them');
     await pressButton('Call Jo');
 
     expect(adapters.shareSheet.dialledNumbers).toEqual(['+447700900202']);

@@ -77,6 +77,7 @@ describe('destination', () => {
   it('keeps the other choices when the destination changes', async () => {
     await pressButton('Go home');
     await pressControl('radio', 'Taxi');
+    await pressButton(/Add the vehicle/);
     await enterText('Plate', '4821 KLM');
 
     await pressButton(/Change/);
@@ -93,6 +94,7 @@ describe('destination', () => {
 it('asks before discarding typed vehicle details', async () => {
   await pressButton('Go home');
   await pressControl('radio', 'Taxi');
+  await pressButton(/Add the vehicle/);
   await enterText('Plate', '4821 KLM');
 
   await pressButton('Close');
@@ -243,6 +245,7 @@ describe('start', () => {
   it('sends no vehicle after a change back to walking', async () => {
     await pressButton('Go home');
     await pressControl('radio', 'Ride');
+    await pressButton(/Add the vehicle/);
     await enterText('Plate', '4821 KLM');
 
     await pressControl('radio', 'Walk');

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/render';
 import { renderJourney } from './journey-screen.support';
 
@@ -7,4 +8,10 @@ it('starts tracking on "Share from this phone"', async () => {
   await pressButton('Share from this phone');
 
   expect(adapters.locationTracker.isTracking).toBe(true);
+});
+
+it('says in the sharing notice that this phone does not share', async () => {
+  await renderJourney({ hasPosition: true });
+
+  expect(await screen.findByText('Not from this phone')).toBeOnTheScreen();
 });

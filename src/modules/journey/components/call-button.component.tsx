@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { formatPhoneNumber, isolateName } from '../../../core/domain';
+import { formatPhoneNumber } from '../../../core/domain';
 import {
   AppText,
   Avatar,
@@ -14,8 +14,7 @@ import { useAdapters } from '../../../shared/context/adapters.context';
 import { useAppSelector } from '../../../store/hooks';
 import { selectActiveRecipients } from '../store/journey.selector';
 import { reportLaunchFailure } from '../utils/launch-failure.util';
-
-const MAX_LABEL_NAME_LENGTH = 12;
+import { getSoleName } from '../utils/recipient.util';
 
 /** Calls the only recipient, or asks which one to call. */
 export function CallButton({
@@ -31,8 +30,6 @@ export function CallButton({
     return null;
   }
   const hasChoice = recipients.length > 1;
-  const isNameShown =
-    !hasChoice && firstRecipient.name.length <= MAX_LABEL_NAME_LENGTH;
 
   function dialNumber(phoneE164: string): void {
     setIsSheetOpen(false);
@@ -42,9 +39,7 @@ export function CallButton({
   return (
     <>
       <Button
-        label={
-          isNameShown ? `Call ${isolateName(firstRecipient.name)}` : 'Call'
-        }
+        label={`Call ${getSoleName(recipients) ?? 'them'}`}
         variant="secondary"
         icon="call"
         style={style}

@@ -1,16 +1,10 @@
 import type { ReactElement } from 'react';
+import type { PermissionName } from '../../../core/interfaces/permissions.interface';
 import { Banner } from '../../../shared/components';
 import { PERMISSION_DESCRIPTIONS } from '../../../shared/constants/permissions.constant';
 import { usePermissions } from '../../../shared/hooks/use-permissions.hook';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsJourneyOpen } from '../store/journey.selector';
-
-const ACTION_LABELS = {
-  location: 'Allow location',
-  preciseLocation: 'Use precise location',
-  backgroundLocation: 'Allow all the time',
-  notifications: 'Turn on notifications',
-};
 
 const LOCATION_REVOKED_MESSAGE =
   "Your people can't see where you are. If it stays off, we'll alert them.";
@@ -19,7 +13,7 @@ const LOCATION_REVOKED_MESSAGE =
 export function PermissionBanners({
   names,
 }: {
-  names: (keyof typeof ACTION_LABELS)[];
+  names: PermissionName[];
 }): ReactElement[] {
   const { statuses, resolvePermission } = usePermissions();
   const isJourneyOpen = useAppSelector(selectIsJourneyOpen);
@@ -36,7 +30,8 @@ export function PermissionBanners({
   return requestableNames
     .filter(name => statuses[name] !== 'granted')
     .map(name => {
-      const { icon, missingTitle, consequence } = PERMISSION_DESCRIPTIONS[name];
+      const { icon, missingTitle, consequence, requestLabel } =
+        PERMISSION_DESCRIPTIONS[name];
       return (
         <Banner
           key={name}
@@ -50,9 +45,7 @@ export function PermissionBanners({
           }
           action={{
             label:
-              statuses[name] === 'blocked'
-                ? 'Open Settings'
-                : ACTION_LABELS[name],
+              statuses[name] === 'blocked' ? 'Open Settings' : requestLabel,
             onPress: () => resolvePermission(name),
           }}
         />

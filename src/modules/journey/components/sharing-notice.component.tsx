@@ -4,6 +4,7 @@ import { AppText } from '../../../shared/components';
 import { createThemedStyles, radii, spacing } from '../../../shared/theme';
 import { formatPeopleCount } from '../../../shared/utils/name.util';
 import { useAppSelector } from '../../../store/hooks';
+import { useSharingProblem } from '../hooks/use-sharing-problem.hook';
 import { selectActiveRecipients } from '../store/journey.selector';
 
 /** Text that floats over the map scales less, so that the sheet below it keeps its room. */
@@ -11,13 +12,14 @@ export const MAX_OVERLAY_FONT_SCALE = 1.3;
 
 export function SharingNotice(): ReactElement {
   const styles = useStyles();
+  const isInterrupted = useSharingProblem() !== null;
   const recipientCount = useAppSelector(
     state => selectActiveRecipients(state).length,
   );
 
   return (
     <View style={styles.notice}>
-      <View style={styles.dot} />
+      <View style={[styles.dot, isInterrupted && styles.hollowDot]} />
       <AppText
         variant="captionStrong"
         maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
@@ -41,6 +43,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: 8,
     borderRadius: radii.pill,
     backgroundColor: colors.successText,
+  },
+  hollowDot: {
+    borderWidth: 2,
+    borderColor: colors.warningText,
+    backgroundColor: colors.surface,
   },
   text: { flexShrink: 1 },
 }));

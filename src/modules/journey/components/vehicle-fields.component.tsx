@@ -33,7 +33,8 @@ export function VehicleFields({
         name="plate"
         rules={createLengthRule('plate', MAX_PLATE_LENGTH)}
         label="Plate"
-        placeholder="As shown on the car"
+        icon="car-outline"
+        placeholder="As on the car"
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="next"
@@ -45,7 +46,8 @@ export function VehicleFields({
         name="description"
         rules={createLengthRule('description', MAX_VEHICLE_DESCRIPTION_LENGTH)}
         label="Make and colour"
-        placeholder="For example, white Toyota"
+        icon="color-palette-outline"
+        placeholder="Like white Toyota"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('driverName')}
@@ -55,6 +57,7 @@ export function VehicleFields({
         name="driverName"
         rules={createLengthRule('driverName', MAX_DRIVER_NAME_LENGTH)}
         label="Driver's first name"
+        icon="person-outline"
         placeholder="If you know it"
         autoCapitalize="words"
         autoCorrect={false}

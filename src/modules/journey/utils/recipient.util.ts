@@ -1,5 +1,9 @@
 import type { JourneyRecipient } from '../../../core/api/api.types';
-import type { MessageKind, RecipientStatus } from '../../../core/domain';
+import {
+  isolateName,
+  type MessageKind,
+  type RecipientStatus,
+} from '../../../core/domain';
 import type { IconName } from '../../../shared/components';
 import { CHANNEL_DESCRIPTIONS } from '../../../shared/constants/channels.constant';
 import type { Tone } from '../../../shared/theme';
@@ -9,6 +13,7 @@ import {
 } from '../../../shared/utils/name.util';
 
 const MAX_NAME_LIST_LENGTH = 48;
+const MAX_LABEL_NAME_LENGTH = 12;
 
 export const STATUS_BADGES: Record<
   RecipientStatus,
@@ -45,6 +50,17 @@ export function formatRecipientNames(recipients: { name: string }[]): string {
     : nameList || 'your people';
 }
 
+/** The name of the only recipient, or null with several or with a name too long for a label. */
+export function getSoleName([firstRecipient, ...otherRecipients]: {
+  name: string;
+}[]): string | null {
+  return firstRecipient &&
+    otherRecipients.length === 0 &&
+    firstRecipient.name.length <= MAX_LABEL_NAME_LENGTH
+    ? isolateName(firstRecipient.name)
+    : null;
+}
+
 export function describeChannel({
   channel,
   hasSmsFallback,
@@ -66,7 +82,9 @@ export function summarizeDelivery(activeRecipients: JourneyRecipient[]): {
   const statuses = activeRecipients.map(
     recipient => recipient.lastMessageStatus,
   );
-  const failedCount = statuses.filter(status => status === 'failed').length;
+  const failedRecipients = activeRecipients.filter(
+    recipient => recipient.lastMessageStatus === 'failed',
+  );
 
   if (statuses.length === 0) {
     return {
@@ -75,11 +93,11 @@ export function summarizeDelivery(activeRecipients: JourneyRecipient[]): {
       text: 'Nobody can get your messages',
     };
   }
-  if (failedCount > 0) {
+  if (failedRecipients.length > 0) {
     return {
       icon: 'warning',
       tone: 'warning',
-      text: `${messageName} didn't reach ${formatPeopleCount(failedCount)}`,
+      text: `${messageName} didn't reach ${getSoleName(failedRecipients) ?? formatPeopleCount(failedRecipients.length)}`,
     };
   }
   if (statuses.includes('queued')) {

@@ -129,6 +129,14 @@ describe('permissions', () => {
     ]);
   });
 
+  it('says what to choose in the system settings when blocked', async () => {
+    await openStep(3, { backgroundLocation: 'blocked' });
+
+    expect(
+      await screen.findByText(/open Location and choose “Always”/),
+    ).toBeOnTheScreen();
+  });
+
   it('skips Always without location permission', async () => {
     await openStep(2, { location: 'blocked' });
 

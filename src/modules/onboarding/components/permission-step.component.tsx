@@ -59,7 +59,11 @@ export function PermissionStep({
           tone="warning"
           icon="warning"
           title={warning.missingTitle}
-          message={warning.consequence}
+          message={
+            refusal.isBlocked
+              ? `${warning.consequence} ${warning.settingsHint}`
+              : warning.consequence
+          }
         />
       )}
       {!isGranted && !warning && (

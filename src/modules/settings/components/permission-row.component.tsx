@@ -4,7 +4,13 @@ import type {
   PermissionName,
   PermissionStatus,
 } from '../../../core/interfaces/permissions.interface';
-import { AppText, Badge, Icon, ListRow } from '../../../shared/components';
+import {
+  AppText,
+  Badge,
+  Icon,
+  IconCircle,
+  ListRow,
+} from '../../../shared/components';
 import { PERMISSION_DESCRIPTIONS } from '../../../shared/constants/permissions.constant';
 import { sizes } from '../../../shared/theme';
 
@@ -19,21 +25,17 @@ export function PermissionRow({
   status,
   onResolve,
 }: PermissionRowProps): ReactElement {
-  const { label, icon, missingTitle, consequence } =
+  const { label, icon, missingTitle, consequence, requestLabel } =
     PERMISSION_DESCRIPTIONS[name];
-  const leading = (
-    <View style={styles.icon}>
-      <Icon
-        name={icon}
-        color={status === 'granted' ? 'textMuted' : 'warningText'}
-      />
-    </View>
-  );
   if (status === 'granted') {
     return (
       <ListRow
         title={label}
-        leading={leading}
+        leading={
+          <View style={styles.icon}>
+            <Icon name={icon} color="textMuted" />
+          </View>
+        }
         badge={<Badge label="On" tone="success" />}
       />
     );
@@ -47,11 +49,12 @@ export function PermissionRow({
             {consequence}
           </AppText>
           <AppText variant="label" color="primaryText">
-            {status === 'blocked' ? 'Open Settings' : 'Turn on'}
+            {status === 'blocked' ? 'Open Settings' : requestLabel}
           </AppText>
         </>
       }
-      leading={leading}
+      leading={<IconCircle icon={icon} tone="warning" />}
+      style={styles.missingRow}
       onPress={onResolve}
     />
   );
@@ -59,4 +62,5 @@ export function PermissionRow({
 
 const styles = StyleSheet.create({
   icon: { width: sizes.iconCircle, alignItems: 'center' },
+  missingRow: { alignItems: 'flex-start' },
 });

@@ -9,6 +9,7 @@ export async function openPeople(reply: TrustedPerson[] | RequestHandler) {
     'GET /trusted-people',
     Array.isArray(reply) ? { trustedPeople: reply } : reply,
   );
+  app.server.setReply('GET /journeys', { journeys: [] });
   await renderApp(app);
   await pressControl('tab', 'People');
   return app;

@@ -36,6 +36,23 @@ it('lists the name, channel, masked number and status', async () => {
   );
 });
 
+it('leads from the first person to the first journey', async () => {
+  await openPeople([buildTrustedPerson()]);
+
+  await pressButton('Plan a journey');
+
+  expect(
+    await screen.findByRole('heading', { name: 'New journey' }),
+  ).toBeOnTheScreen();
+});
+
+it('does not suggest a journey when everyone has opted out', async () => {
+  await openPeople([buildTrustedPerson({ optedOut: true })]);
+  await screen.findByText('Opted out');
+
+  expect(screen.queryByText('Plan a journey')).not.toBeOnTheScreen();
+});
+
 it('explains how an opted-out person returns', async () => {
   await openPeople([buildTrustedPerson({ name: 'Alex', optedOut: true })]);
 

@@ -166,9 +166,9 @@ describe('deleting', () => {
   it('asks for confirmation first', async () => {
     const { server } = await openPerson();
 
-    await pressButton('Delete person');
+    await pressButton('Remove person');
 
-    expect(await screen.findByText('Delete Mum?')).toBeOnTheScreen();
+    expect(await screen.findByText('Remove Mum?')).toBeOnTheScreen();
     expect(server.getRequestBodies(`DELETE ${PERSON_PATH}`)).toEqual([]);
   });
 
@@ -177,8 +177,8 @@ describe('deleting', () => {
     server.setReply(`DELETE ${PERSON_PATH}`, new StatusReply(204));
     server.setReply('GET /trusted-people', LOST_REPLY);
 
-    await pressButton('Delete person');
-    await pressButton('Delete');
+    await pressButton('Remove person');
+    await pressButton('Remove');
 
     expect(
       await screen.findByRole('heading', { name: 'Add someone you trust' }),
@@ -189,8 +189,8 @@ describe('deleting', () => {
     const { server } = await openPerson();
     server.isReachable = false;
 
-    await pressButton('Delete person');
-    await pressButton('Delete');
+    await pressButton('Remove person');
+    await pressButton('Remove');
 
     expect(
       await screen.findByRole('alert', { name: /can't reach Waylight/ }),

@@ -25,13 +25,13 @@ export function DeletePersonButton({
       trustedPeople =>
         trustedPeople?.filter(({ id }) => id !== trustedPerson.id),
     );
-    showToast('success', `${name} was deleted`);
+    showToast('success', `${name} was removed`);
     onDeleted();
   });
   return (
     <>
       <Button
-        label="Delete person"
+        label="Remove person"
         icon="trash-outline"
         variant="dangerSecondary"
         onPress={openSheet}
@@ -40,9 +40,9 @@ export function DeletePersonButton({
         {...sheetProps}
         isDestructive
         icon="person-remove"
-        title={`Delete ${name}?`}
+        title={`Remove ${name}?`}
         message="They won't get your journeys or alerts any more, and any live link they have stops working. We won't tell them."
-        confirmLabel="Delete"
+        confirmLabel="Remove"
         cancelLabel="Keep"
       />
     </>

@@ -9,6 +9,7 @@ import { showToast } from '../../../shared/utils/toast.util';
 interface IntroductionBannerProps {
   name: string;
   channel: Channel;
+  isNewPerson: boolean;
 }
 
 function buildIntroduction({ name, channel }: IntroductionBannerProps): string {
@@ -32,7 +33,7 @@ export function IntroductionBanner(
     <Banner
       tone="primary"
       icon="chatbubbles"
-      title="Ask them first"
+      title={props.isNewPerson ? 'Ask them first' : 'Have you asked them?'}
       message="Make sure they agree. Our messages come from a number they won't know."
       action={{ label: 'Send an introduction', onPress: sharing.mutate }}
     />

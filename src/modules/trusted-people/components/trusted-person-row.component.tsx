@@ -6,12 +6,12 @@ import {
   AppText,
   Avatar,
   Badge,
-  Icon,
+  InlineIcon,
   ListRow,
 } from '../../../shared/components';
 import { CHANNEL_DESCRIPTIONS } from '../../../shared/constants/channels.constant';
 import { spacing } from '../../../shared/theme';
-import { preventLineBreaks } from '../../../shared/utils/phone-number.util';
+import { preventLineBreaks } from '../../../shared/utils/text.util';
 
 interface TrustedPersonRowProps {
   trustedPerson: TrustedPerson;
@@ -35,7 +35,12 @@ export function TrustedPersonRow({
       leading={<Avatar name={name} index={index} isMuted={optedOut} />}
       subtitle={
         <View style={styles.subtitle}>
-          <Icon name={channel.icon} size={14} color="textMuted" />
+          <InlineIcon
+            name={channel.icon}
+            textVariant="caption"
+            size={14}
+            color="textMuted"
+          />
           <AppText
             variant="caption"
             color="textMuted"
@@ -52,6 +57,6 @@ export function TrustedPersonRow({
 }
 
 const styles = StyleSheet.create({
-  subtitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  subtitleText: { flex: 1, minWidth: 0 },
+  subtitle: { flexDirection: 'row', gap: spacing.xs },
+  subtitleText: { flexShrink: 1, minWidth: 0 },
 });

@@ -12,10 +12,13 @@ import {
   AppBar,
   Button,
   FieldMessage,
+  IconCircle,
   Screen,
   ScreenHeading,
 } from '../../../../shared/components';
-import { preventLineBreaks } from '../../../../shared/utils/phone-number.util';
+import { useIsNarrow } from '../../../../shared/hooks/use-is-narrow.hook';
+import { sizes } from '../../../../shared/theme';
+import { preventLineBreaks } from '../../../../shared/utils/text.util';
 import { CodeInput } from '../../components/code-input.component';
 import { styles } from './sign-in-code.style';
 import { useSignInCodeViewModel } from './sign-in-code.view-model';
@@ -29,6 +32,7 @@ export function SignInCodeScreen({
   const phoneNumber = preventLineBreaks(
     formatPhoneNumber(route.params.phoneE164),
   );
+  const isNarrow = useIsNarrow();
   const isResendDelayed = resendDelayS > 0 && !needsNewCode;
   return (
     <Screen
@@ -58,10 +62,20 @@ export function SignInCodeScreen({
         </>
       }
     >
-      <ScreenHeading
-        title="Enter your code"
-        message={`We sent it by SMS to ${phoneNumber}.`}
-      />
+      {!isNarrow && (
+        <IconCircle icon="chatbubble-ellipses" size={sizes.control} />
+      )}
+      {needsNewCode ? (
+        <ScreenHeading
+          title="Get a new code"
+          message={`We'll send it by SMS to ${phoneNumber}.`}
+        />
+      ) : (
+        <ScreenHeading
+          title="Enter your code"
+          message={`We sent it by SMS to ${phoneNumber}.`}
+        />
+      )}
       <View style={styles.field}>
         <CodeInput
           // A remount restores the focus after a new code is sent.

@@ -3,16 +3,16 @@ import { View } from 'react-native';
 import { SIGN_IN_CODE_LENGTH } from '../../../../core/domain';
 import {
   AppText,
-  Banner,
   Button,
   Card,
   FormField,
-  Icon,
+  InlineIcon,
   Logo,
   Screen,
   ScreenHeading,
   StreetScene,
 } from '../../../../shared/components';
+import { useAnnouncement } from '../../../../shared/hooks/use-announcement.hook';
 import { useIsNarrow } from '../../../../shared/hooks/use-is-narrow.hook';
 import { phoneNumberRules } from '../../../../shared/utils/form-rules.util';
 import { PHONE_NUMBER_PLACEHOLDER } from '../../../../shared/utils/phone-number.util';
@@ -29,10 +29,52 @@ const BENEFITS = [
   { icon: 'heart-outline', text: 'Free, with no ads' },
 ] as const;
 
+function SignedOutNotice(): ReactElement {
+  const title = 'You were signed out';
+  useAnnouncement(title);
+  return (
+    <ScreenHeading
+      title={title}
+      message="Sign in with the same number. Until then, Waylight can't share your location or send your alerts."
+    />
+  );
+}
+
+function Introduction(): ReactElement {
+  const isNarrow = useIsNarrow();
+  return (
+    <>
+      {!isNarrow && (
+        <Card>
+          <StreetScene height={140} />
+        </Card>
+      )}
+      <ScreenHeading
+        title={"Someone's with you all\u00A0the\u00A0way there."}
+        message="Share a journey with people you trust. They don't need the app."
+      />
+    </>
+  );
+}
+
+function BenefitList(): ReactElement {
+  return (
+    <View style={styles.benefits}>
+      {BENEFITS.map(({ icon, text }) => (
+        <View key={icon} style={styles.benefit}>
+          <InlineIcon name={icon} textVariant="body" color="primaryText" />
+          <AppText color="textSecondary" style={styles.benefitText}>
+            {text}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function SignInScreen(): ReactElement {
   const { control, isSessionExpired, isSending, sendCode } =
     useSignInViewModel();
-  const isNarrow = useIsNarrow();
   return (
     <Screen
       contentStyle={styles.content}
@@ -51,24 +93,7 @@ export function SignInScreen(): ReactElement {
           Waylight
         </AppText>
       </View>
-      {!isNarrow && !isSessionExpired && (
-        <Card>
-          <StreetScene height={140} />
-        </Card>
-      )}
-      <ScreenHeading
-        title={"Someone's with you all\u00A0the way there."}
-        message="Share a journey with people you trust. They don't need the app."
-      />
-      {isSessionExpired && (
-        <Banner
-          tone="warning"
-          icon="key"
-          title="You were signed out"
-          message="Sign in with the same number. Until then, nothing from this phone reaches your people."
-        />
-      )}
-      <DirectContactActions />
+      {isSessionExpired ? <SignedOutNotice /> : <Introduction />}
       <FormField
         control={control}
         name="phoneNumber"
@@ -81,16 +106,8 @@ export function SignInScreen(): ReactElement {
         autoComplete="tel"
         onSubmitEditing={sendCode}
       />
-      <View style={styles.benefits}>
-        {BENEFITS.map(({ icon, text }) => (
-          <View key={icon} style={styles.benefit}>
-            <Icon name={icon} color="primaryText" />
-            <AppText color="textSecondary" style={styles.benefitText}>
-              {text}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      <DirectContactActions />
+      {!isSessionExpired && <BenefitList />}
     </Screen>
   );
 }

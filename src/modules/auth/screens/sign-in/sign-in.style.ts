@@ -9,6 +9,6 @@ export const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.md,
   },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  benefit: { flexDirection: 'row', gap: spacing.md },
   benefitText: { flex: 1 },
 });

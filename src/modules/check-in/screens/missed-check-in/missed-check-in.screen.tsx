@@ -38,13 +38,13 @@ export function MissedCheckInScreen(): ReactElement | null {
         <>
           <Button
             label="I'm safe, tell my people"
-            variant="inverse"
+            variant={isUndelivered ? 'secondary' : 'inverse'}
             size="large"
             onPress={journey.resolveAlert}
           />
           <Button
             label="Keep the alert on"
-            variant="secondary"
+            variant={isUndelivered ? 'plain' : 'secondary'}
             size="large"
             onPress={checkIn.dismissMissedCheckIn}
           />
@@ -52,7 +52,7 @@ export function MissedCheckInScreen(): ReactElement | null {
       }
     >
       {!(isNarrow && isUndelivered) && (
-        <View style={styles.centred}>
+        <View style={[styles.centred, isUndelivered && styles.lowered]}>
           <IconCircle
             icon={alert.icon}
             tone={isUndelivered ? 'warning' : 'alert'}
@@ -66,7 +66,7 @@ export function MissedCheckInScreen(): ReactElement | null {
       <AppText color="textSecondary" align="center">
         {alert.phase === 'sent'
           ? `You didn't answer, so we sent your location to ${formatRecipientNames(recipients)}.`
-          : `You didn't answer the check-in. ${alert.detail}.`}
+          : `You didn't answer, so we raised an alert. ${alert.detail}.`}
       </AppText>
       {alert.phase === 'sent' && (
         <View style={styles.centred}>
@@ -74,7 +74,7 @@ export function MissedCheckInScreen(): ReactElement | null {
         </View>
       )}
       {isUndelivered && (
-        <View style={styles.contactActions}>
+        <View style={[styles.contactActions, styles.lowered]}>
           <SmsButton kind="alert" />
           <CallButton />
         </View>
@@ -85,5 +85,6 @@ export function MissedCheckInScreen(): ReactElement | null {
 
 const styles = StyleSheet.create({
   centred: { alignSelf: 'center', paddingBottom: spacing.sm },
+  lowered: { marginTop: 'auto' },
   contactActions: { gap: spacing.sm, paddingTop: spacing.md },
 });

@@ -81,7 +81,7 @@ export function ActiveJourneyScreen({
       </ScrollView>
       <ConfirmationSheet
         isOpen={viewModel.isConfirmingCancellation}
-        icon="stop-circle"
+        icon="eye-off"
         title="Cancel this journey?"
         message={
           alert

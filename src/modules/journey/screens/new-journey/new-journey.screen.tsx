@@ -10,7 +10,6 @@ import {
   Screen,
   Section,
 } from '../../../../shared/components';
-import { VehicleFields } from '../../components/vehicle-fields.component';
 import { MODE_APPEARANCES } from '../../utils/journey-mode.util';
 import { DestinationPicker } from './components/destination-picker.component';
 import {
@@ -20,6 +19,7 @@ import {
 import { RecipientPicker } from './components/recipient-picker.component';
 import { RouteCard } from './components/route-card.component';
 import { StartFooter } from './components/start-footer.component';
+import { VehicleSection } from './components/vehicle-section.component';
 import { useNewJourneyViewModel } from './new-journey.view-model';
 
 const MODE_CHOICES = JOURNEY_MODES.map(mode => ({
@@ -77,13 +77,7 @@ export function NewJourneyScreen(): ReactElement {
         />
       </Section>
       <RouteWarnings {...viewModel} />
-      {isVehicleMode(mode) && (
-        <Section label="Vehicle (optional)">
-          <Card isPadded>
-            <VehicleFields form={viewModel.vehicleForm} />
-          </Card>
-        </Section>
-      )}
+      {isVehicleMode(mode) && <VehicleSection {...viewModel} />}
       {!hasNoPeople && (
         <Section label="Who can follow you?">
           <RecipientPicker {...selection} />

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import {
   AppBar,
-  AppText,
   Button,
+  EmptyState,
   FieldMessage,
   FormExitGuard,
   Screen,
@@ -24,9 +25,14 @@ export function VehicleFormScreen(): ReactElement {
         </>
       }
     >
-      <AppText color="textSecondary">
-        Your people see these beside your live location. Fill in what you can.
-      </AppText>
+      <View>
+        <EmptyState
+          isCompact
+          illustration="vehicle"
+          title="Which car are you in?"
+          message="Your people see it beside your live location. Fill in what you can."
+        />
+      </View>
       <VehicleFields form={form} />
       <FormExitGuard isDirty={form.formState.isDirty} isSaved={isFinished} />
     </Screen>

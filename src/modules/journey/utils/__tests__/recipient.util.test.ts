@@ -7,7 +7,8 @@ describe('summarizeDelivery', () => {
     [['delivered', 'delivered'], 'Link delivered to everyone'],
     [['delivered', 'sent'], 'Link sent to everyone'],
     [['delivered', 'queued'], 'Link is being sent'],
-    [['queued', 'failed'], "Link didn't reach 1 person"],
+    [['queued', 'failed'], "Link didn't reach Mum"],
+    [['failed', 'failed'], "Link didn't reach 2 people"],
     [[], 'Nobody can get your messages'],
   ] as const)('summarizes %j as "%s"', (statuses, expectedText) => {
     const recipients = statuses.map(lastMessageStatus =>

@@ -13,6 +13,7 @@ import {
   ScreenHeading,
 } from '../../../../shared/components';
 import { formatNameList } from '../../../../shared/utils/name.util';
+import { FirstJourneyBanner } from '../../components/first-journey-banner.component';
 import { TrustedPersonRow } from '../../components/trusted-person-row.component';
 import { styles } from './trusted-people.style';
 import {
@@ -73,6 +74,9 @@ function TrustedPeopleContent({
           get your messages again.
         </AppText>
       )}
+      {!error && optedOutNames.length < trustedPeople.length && (
+        <FirstJourneyBanner />
+      )}
       <AppText
         variant="caption"
         color="textMuted"
@@ -80,7 +84,6 @@ function TrustedPeopleContent({
         style={styles.count}
       >
         {trustedPeople.length} of {MAX_TRUSTED_PEOPLE} people
-        {viewModel.isFull && '. Remove someone to add another.'}
       </AppText>
     </>
   );
@@ -88,21 +91,28 @@ function TrustedPeopleContent({
 
 export function TrustedPeopleScreen(): ReactElement {
   const viewModel = useTrustedPeopleViewModel();
-  const { isFull, addPerson } = viewModel;
+  const { trustedPeople, error, isFull, addPerson } = viewModel;
+  const hasLoadFailed = !trustedPeople && error !== null;
   return (
     <Screen
       footer={
-        <Button
-          label={isFull ? 'Your list is full' : 'Add a person'}
-          icon={isFull ? 'people' : 'person-add'}
-          isDisabled={isFull}
-          onPress={addPerson}
-        />
+        !hasLoadFailed && (
+          <Button
+            label={isFull ? 'Your list is full' : 'Add a person'}
+            icon={isFull ? 'people' : 'person-add'}
+            isDisabled={isFull}
+            onPress={addPerson}
+          />
+        )
       }
     >
       <ScreenHeading
         title="Trusted people"
-        message="They get a live link when you start a journey."
+        message={
+          isFull
+            ? `You can have up to ${MAX_TRUSTED_PEOPLE}. Remove someone to add another.`
+            : 'They get a live link when you start a journey.'
+        }
       />
       <TrustedPeopleContent viewModel={viewModel} />
     </Screen>

@@ -72,7 +72,7 @@ export function TrustedPersonFormScreen({
         rules={nameRules}
         label="Name"
         icon="person-outline"
-        placeholder="Mum, Jo …"
+        placeholder="What you call them"
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
@@ -106,7 +106,11 @@ export function TrustedPersonFormScreen({
         />
       </View>
       {!trustedPerson?.optedOut && (
-        <IntroductionBanner name={viewModel.name} channel={viewModel.channel} />
+        <IntroductionBanner
+          name={viewModel.name}
+          channel={viewModel.channel}
+          isNewPerson={!trustedPerson}
+        />
       )}
       {trustedPerson && (
         <DeletePersonButton

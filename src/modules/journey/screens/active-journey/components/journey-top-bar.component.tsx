@@ -10,23 +10,11 @@ import {
   sizes,
   spacing,
 } from '../../../../../shared/theme';
-import type { RootState } from '../../../../../store';
-import { useAppSelector } from '../../../../../store/hooks';
-import {
-  selectIsOffline,
-  selectUnsentWork,
-} from '../../../../sync/store/sync.selector';
 import {
   MAX_OVERLAY_FONT_SCALE,
   SharingNotice,
 } from '../../../components/sharing-notice.component';
-
-function selectConnectionLabel(state: RootState): string | null {
-  if (selectIsOffline(state)) {
-    return 'Offline';
-  }
-  return selectUnsentWork(state) ? 'Reconnecting' : null;
-}
+import { useSharingProblem } from '../../../hooks/use-sharing-problem.hook';
 
 export function JourneyTopBar({
   onHeightChange,
@@ -36,7 +24,7 @@ export function JourneyTopBar({
   const styles = useStyles();
   const navigation = useNavigation();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
-  const connectionLabel = useAppSelector(selectConnectionLabel);
+  const problem = useSharingProblem();
 
   return (
     <View
@@ -54,16 +42,16 @@ export function JourneyTopBar({
         <View style={styles.sharing}>
           <SharingNotice />
         </View>
-        {connectionLabel && (
-          <View accessible role="alert" style={styles.connection}>
-            <Icon name="cloud-offline-outline" size={16} color="warningText" />
+        {problem && (
+          <View accessible role="alert" style={styles.problem}>
+            <Icon name={problem.icon} size={16} color="warningText" />
             <AppText
               variant="badge"
               color="warningText"
               maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-              style={styles.connectionText}
+              style={styles.problemText}
             >
-              {`${connectionLabel} · your route is being saved`}
+              {problem.text}
             </AppText>
           </View>
         )}
@@ -96,7 +84,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: spacing.md,
     paddingVertical: spacing.xs,
   },
-  connection: {
+  problem: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -105,5 +93,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
     backgroundColor: colors.warningTint,
   },
-  connectionText: { flexShrink: 1 },
+  problemText: { flexShrink: 1 },
 }));

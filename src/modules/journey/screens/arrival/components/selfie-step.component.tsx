@@ -38,7 +38,7 @@ function SelfieOffer({ state }: { state: SelfieState }): ReactElement {
       <EmptyState
         illustration="people"
         title={`Let ${names} know`}
-        message={`We'll tell them anyway within ${SELFIE_WAIT_MS / MINUTE_MS} minutes.`}
+        message={`Or we'll tell them for you in ${SELFIE_WAIT_MS / MINUTE_MS}\u00A0minutes.`}
       />
       <View style={styles.actions}>
         <Button

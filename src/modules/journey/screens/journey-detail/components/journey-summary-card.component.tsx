@@ -14,7 +14,8 @@ import { OutcomeBadge } from '../../../components/outcome-badge.component';
 import { formatElapsedTime } from '../../../utils/elapsed-time.util';
 import { MODE_APPEARANCES } from '../../../utils/journey-mode.util';
 
-const MIN_FIGURE_WIDTH = 80;
+/** Above this font scale three figures do not fit side by side. */
+const MAX_COLUMN_FONT_SCALE = 1.2;
 
 export function JourneySummaryCard({
   journey,
@@ -22,7 +23,7 @@ export function JourneySummaryCard({
   journey: JourneyDetail;
 }): ReactElement {
   const styles = useStyles();
-  const flexBasis = MIN_FIGURE_WIDTH * useWindowDimensions().fontScale;
+  const hasColumns = useWindowDimensions().fontScale <= MAX_COLUMN_FONT_SCALE;
   const { destination, routeGeometry, recipients, startedAt, endedAt } =
     journey;
   const mode = MODE_APPEARANCES[journey.mode];
@@ -54,9 +55,13 @@ export function JourneySummaryCard({
         leading={<IconCircle icon={mode.icon} />}
         badge={<OutcomeBadge state={journey.state} />}
       />
-      <View style={styles.figures}>
+      <View style={[styles.figures, hasColumns && styles.columns]}>
         {figures.map(({ label, value }) => (
-          <View key={label} accessible style={[styles.figure, { flexBasis }]}>
+          <View
+            key={label}
+            accessible
+            style={hasColumns ? styles.column : styles.row}
+          >
             <AppText variant="headline">{value}</AppText>
             <AppText variant="caption" color="textMuted">
               {label}
@@ -70,19 +75,24 @@ export function JourneySummaryCard({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.md,
-    // Hides the left border of the first figure in each row.
-    marginLeft: -1,
+    rowGap: spacing.sm,
     paddingVertical: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  figure: {
-    flexGrow: 1,
+  // The margin hides the left border of the first column.
+  columns: { flexDirection: 'row', marginLeft: -1 },
+  column: {
+    flex: 1,
     alignItems: 'center',
     borderLeftWidth: 1,
     borderLeftColor: colors.border,
+  },
+  row: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
   },
 }));

@@ -14,6 +14,7 @@ import {
   IconCircle,
   ListRow,
 } from '../../../../../shared/components';
+import { preventLineBreaks } from '../../../../../shared/utils/text.util';
 import { MapPreview } from '../../../../places/components/map-preview.component';
 import { pickCoordinates } from '../../../../places/utils/place.util';
 import { useServerTime } from '../../../../sync/hooks/use-server-time.hook';
@@ -29,9 +30,14 @@ function RouteEstimate({
 }): ReactElement {
   const etaAtMs = useServerTime(MINUTE_MS) + route.durationS * SECOND_MS;
   const prefix = isEtaApproximate(mode, route.routeGeometry) ? 'About ' : '';
+  const figures = [
+    prefix + formatDuration(route.durationS),
+    formatDistance(route.distanceM),
+    `arrive ${formatTime(etaAtMs)}`,
+  ];
   return (
     <AppText variant="caption" color="textMuted">
-      {`${prefix}${formatDuration(route.durationS)} · ${formatDistance(route.distanceM)} · arrive ${formatTime(etaAtMs)}`}
+      {figures.map(preventLineBreaks).join(' · ')}
     </AppText>
   );
 }

@@ -5,6 +5,7 @@ import {
 } from '../../../../../core/api/api-error';
 import { AppText, Banner, Button } from '../../../../../shared/components';
 import { formatPeopleCount } from '../../../../../shared/utils/name.util';
+import { getSoleName } from '../../../utils/recipient.util';
 import type { NewJourneyViewModel } from '../new-journey.view-model';
 
 type StartFooterProps = Pick<
@@ -37,10 +38,12 @@ export function StartFooter({
   isStarting,
   startJourney,
 }: StartFooterProps): ReactElement {
-  const recipientCount = selection.selectedIds.length;
+  const { peopleQuery, selectedIds } = selection;
+  const recipients =
+    peopleQuery.data?.filter(({ id }) => selectedIds.includes(id)) ?? [];
   const label =
-    recipientCount > 0
-      ? `Start and tell ${formatPeopleCount(recipientCount)}`
+    recipients.length > 0
+      ? `Start and tell ${getSoleName(recipients) ?? formatPeopleCount(recipients.length)}`
       : 'Start';
 
   return (
