@@ -12,7 +12,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { JourneyEta } from '../../journey/components/journey-eta.component';
 import { SharingNotice } from '../../journey/components/sharing-notice.component';
 import { useAlertStatus } from '../../journey/hooks/use-alert-status.hook';
-import type { JourneyDetails } from '../../journey/store/journey-record';
+import type { JourneyDetails } from '../../journey/store/journey-record.model';
 import { selectJourneyState } from '../../journey/store/journey.selector';
 import { MODE_APPEARANCES } from '../../journey/utils/journey-mode.util';
 

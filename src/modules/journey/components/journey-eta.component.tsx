@@ -17,7 +17,7 @@ import { AppText, Icon } from '../../../shared/components';
 import { createThemedStyles, radii, spacing } from '../../../shared/theme';
 import { useAppSelector } from '../../../store/hooks';
 import { useServerTime } from '../../sync/hooks/use-server-time.hook';
-import type { JourneyDetails } from '../store/journey-record';
+import type { JourneyDetails } from '../store/journey-record.model';
 import { selectIsTracking } from '../store/journey.selector';
 import {
   selectPosition,

@@ -6,7 +6,7 @@ import {
 } from '../../../core/domain';
 import { selectRingingCheckIn } from '../../check-in/store/check-in.selector';
 import { testRingStopped } from '../../check-in/store/test-ring.slice';
-import type { JourneyRecord } from '../store/journey-record';
+import type { JourneyRecord } from '../store/journey-record.model';
 import {
   selectJourneyRecord,
   selectSafety,

@@ -1,6 +1,9 @@
 import type { JourneyStatus } from '../../../core/api/api.types';
 import { type AlertCause, isBefore, isOpenState } from '../../../core/domain';
-import { extractConfirmedStatus, type JourneyRecord } from './journey-record';
+import {
+  extractConfirmedStatus,
+  type JourneyRecord,
+} from './journey-record.model';
 import {
   isAlertCommand,
   isHelpCommand,

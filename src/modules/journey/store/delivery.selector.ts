@@ -1,6 +1,6 @@
 import type { AlertCause } from '../../../core/domain';
 import { createStableSelector } from '../../../store/stable-selector.util';
-import type { Arrival, JourneyRecord } from './journey-record';
+import type { Arrival, JourneyRecord } from './journey-record.model';
 import {
   selectHasEveryRecipientFailed,
   selectJourneyRecord,

@@ -8,7 +8,7 @@ import {
 } from '../../../core/domain';
 import type { RootState } from '../../../store';
 import { createStableSelector } from '../../../store/stable-selector.util';
-import type { JourneyDetails, JourneyRecord } from './journey-record';
+import type { JourneyDetails, JourneyRecord } from './journey-record.model';
 import type { QueuedCommand } from './queued-command.model';
 
 const NO_COMMANDS: QueuedCommand[] = [];

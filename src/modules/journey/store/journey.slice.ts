@@ -15,7 +15,7 @@ import {
   createJourneyRecord,
   extractConfirmedStatus,
   type JourneyRecord,
-} from './journey-record';
+} from './journey-record.model';
 
 export interface JourneySliceState {
   record: JourneyRecord | null;

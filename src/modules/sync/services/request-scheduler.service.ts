@@ -1,6 +1,6 @@
 import { hasElapsed } from '../../../core/utils/clock.util';
 import type { JourneyContext } from '../../journey/services/journey-context.interface';
-import type { JourneyRecord } from '../../journey/store/journey-record';
+import type { JourneyRecord } from '../../journey/store/journey-record.model';
 import {
   selectIsOpenOnServer,
   selectJourneyRecord,

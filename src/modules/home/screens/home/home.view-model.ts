@@ -4,7 +4,7 @@ import { HOUR_MS, type Place } from '../../../../core/domain';
 import { useAppSelector } from '../../../../store/hooks';
 import type { TrustedPerson } from '../../../../core/api/api.types';
 import { useCurrentUser } from '../../../auth/hooks/use-current-user.hook';
-import type { JourneyDetails } from '../../../journey/store/journey-record';
+import type { JourneyDetails } from '../../../journey/store/journey-record.model';
 import {
   selectIsJourneyOpen,
   selectJourney,

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, ConfirmationSheet } from '../../../../shared/components';
 import { useAdapters } from '../../../../shared/context/adapters.context';
-import type { JourneyDetails } from '../../store/journey-record';
+import type { JourneyDetails } from '../../store/journey-record.model';
 import { useStyles } from './active-journey.style';
 import { useActiveJourneyViewModel } from './active-journey.view-model';
 import { AlertActions } from './components/alert-actions.component';

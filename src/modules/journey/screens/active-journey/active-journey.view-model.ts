@@ -7,7 +7,7 @@ import {
   useAlertStatus,
   type AlertStatus,
 } from '../../hooks/use-alert-status.hook';
-import type { JourneyDetails } from '../../store/journey-record';
+import type { JourneyDetails } from '../../store/journey-record.model';
 import { selectJourneyState } from '../../store/journey.selector';
 import { reportLaunchFailure } from '../../utils/launch-failure.util';
 

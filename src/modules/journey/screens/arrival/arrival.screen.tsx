@@ -5,7 +5,7 @@ import { AppText, Screen } from '../../../../shared/components';
 import { useAdapters } from '../../../../shared/context/adapters.context';
 import { useIsNarrow } from '../../../../shared/hooks/use-is-narrow.hook';
 import type { ArrivalView } from '../../store/delivery.selector';
-import type { JourneyDetails } from '../../store/journey-record';
+import type { JourneyDetails } from '../../store/journey-record.model';
 import { formatElapsedTime } from '../../utils/elapsed-time.util';
 import { styles } from './arrival.style';
 import { ArrivalDelivery } from './components/arrival-delivery.component';

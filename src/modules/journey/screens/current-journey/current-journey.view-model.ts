@@ -9,7 +9,7 @@ import {
   selectArrival,
   type ArrivalView,
 } from '../../store/delivery.selector';
-import type { JourneyDetails } from '../../store/journey-record';
+import type { JourneyDetails } from '../../store/journey-record.model';
 import {
   selectIsJourneyOpen,
   selectJourney,

@@ -11,7 +11,7 @@ import { PermissionBanners } from '../../../components/permission-banners.compon
 import { RecipientRows } from '../../../components/recipient-rows.component';
 import { JourneyEta } from '../../../components/journey-eta.component';
 import type { AlertStatus } from '../../../hooks/use-alert-status.hook';
-import type { JourneyDetails } from '../../../store/journey-record';
+import type { JourneyDetails } from '../../../store/journey-record.model';
 import {
   selectHasEveryRecipientFailed,
   selectRecipients,

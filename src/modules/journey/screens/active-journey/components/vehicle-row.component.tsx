@@ -9,7 +9,7 @@ import {
   ListRow,
 } from '../../../../../shared/components';
 import { spacing } from '../../../../../shared/theme';
-import type { JourneyDetails } from '../../../store/journey-record';
+import type { JourneyDetails } from '../../../store/journey-record.model';
 import { MODE_APPEARANCES } from '../../../utils/journey-mode.util';
 import { EMPTY_VEHICLE } from '../../../utils/vehicle.util';
 
