@@ -4,6 +4,7 @@ import type { ServerContext } from '../src/context.ts';
 import type { Database } from '../src/database/connection.ts';
 import type { LatLng } from '../src/domain/index.ts';
 import { loadWorldTowns } from '../src/modules/places/load-world-towns.ts';
+import { resolveArgumentPath } from '../src/region-import/argument-path.ts';
 import {
   importRegion,
   isActiveRegionFile,
@@ -16,8 +17,7 @@ async function resolveRegionFile(
   regionFile?: string,
 ): Promise<string> {
   if (regionFile) {
-    // npm runs scripts in the package's directory; INIT_CWD is where it was called.
-    return path.resolve(process.env.INIT_CWD ?? '', regionFile);
+    return resolveArgumentPath(regionFile);
   }
   const sampleTownPath = path.join(dataDirectory, 'larkhaven.osm.pbf');
   await writeSampleTown(sampleTownPath);
@@ -44,7 +44,7 @@ export async function prepareMapData(
   await loadWorldTowns(database);
 }
 
-/** Returns the street nearest to the median of the region's places; the centre of its bounds can be at sea. */
+/** Returns the street nearest to the median of the region's places; the center of its bounds can be at sea. */
 export async function findTownCenter(
   database: Database,
 ): Promise<LatLng | undefined> {

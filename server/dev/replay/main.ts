@@ -1,10 +1,11 @@
+import { resolveArgumentPath } from '../../src/region-import/argument-path.ts';
 import {
   loadRecordings,
   RecordingError,
   type Recording,
 } from './recordings.ts';
 import { createNoiseVariants, createPhaseVariants } from './variants.ts';
-import { judgeRecording, type Verdict } from './verdicts.ts';
+import { evaluateRecording, type Verdict } from './verdicts.ts';
 
 interface ReportRow extends Verdict {
   recording: string;
@@ -18,15 +19,15 @@ function formatPassCount(
 ): string {
   const statuses = variantVerdicts
     .map(verdicts => verdicts[labelIndex]?.status)
-    .filter(status => status !== 'not judged');
+    .filter(status => status !== 'skipped');
   const passCount = statuses.filter(status => status === 'pass').length;
   return statuses.length === 0 ? '' : `${passCount}/${statuses.length}`;
 }
 
 function createReportRows(recording: Recording): ReportRow[] {
-  const phaseVerdicts = createPhaseVariants(recording).map(judgeRecording);
-  const noiseVerdicts = createNoiseVariants(recording).map(judgeRecording);
-  return judgeRecording(recording).map((verdict, labelIndex) => ({
+  const phaseVerdicts = createPhaseVariants(recording).map(evaluateRecording);
+  const noiseVerdicts = createNoiseVariants(recording).map(evaluateRecording);
+  return evaluateRecording(recording).map((verdict, labelIndex) => ({
     recording: recording.name,
     ...verdict,
     phases: formatPassCount(phaseVerdicts, labelIndex),
@@ -39,7 +40,9 @@ try {
   if (!directory || directory.startsWith('-') || extraArguments.length > 0) {
     throw new RecordingError('Usage: npm run replay -- DIRECTORY');
   }
-  const rows = loadRecordings(directory).flatMap(createReportRows);
+  const rows = loadRecordings(resolveArgumentPath(directory)).flatMap(
+    createReportRows,
+  );
   const passCount = rows.filter(row => row.status === 'pass').length;
   const failCount = rows.filter(row => row.status === 'fail').length;
   console.table(rows);

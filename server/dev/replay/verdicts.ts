@@ -10,7 +10,7 @@ const RAIL_MODES = ['TRAIN', 'SUBWAY', 'LIGHT_RAIL'];
 export interface Verdict {
   label: string;
   result: string;
-  status: 'pass' | 'fail' | 'not judged';
+  status: 'pass' | 'fail' | 'skipped';
 }
 
 function selectCheckIns(
@@ -29,7 +29,7 @@ function describeCheckIns(checkIns: ReplayedCheckIn[]): string {
     : `check-in: ${checkIns.map(({ reason }) => reason).join(', ')}`;
 }
 
-function judgeStop(
+function evaluateStop(
   recording: Recording,
   stop: Label,
   checkIns: ReplayedCheckIn[],
@@ -41,7 +41,7 @@ function judgeStop(
     return {
       label,
       result: `under the threshold, ${describeCheckIns(checkIns)}`,
-      status: 'not judged',
+      status: 'skipped',
     };
   }
   const checkIn = checkIns.find(({ reason }) => reason === 'stop');
@@ -61,7 +61,7 @@ function judgeStop(
   return { label, result, status: isOnTime ? 'pass' : 'fail' };
 }
 
-function judgeTravelSection(
+function evaluateTravelSection(
   section: Label,
   checkIns: ReplayedCheckIn[],
 ): Verdict {
@@ -70,20 +70,20 @@ function judgeTravelSection(
     result: describeCheckIns(checkIns),
   };
   if (RAIL_MODES.includes(section.mode ?? '')) {
-    return { ...verdict, status: 'not judged' };
+    return { ...verdict, status: 'skipped' };
   }
   return { ...verdict, status: checkIns.length === 0 ? 'pass' : 'fail' };
 }
 
 /** Returns one verdict per travel section, then one per labelled stop. */
-export function judgeRecording(recording: Recording): Verdict[] {
+export function evaluateRecording(recording: Recording): Verdict[] {
   const checkIns = replayRecording(recording);
   const verdicts = [
     ...recording.travelSections.map(section =>
-      judgeTravelSection(section, selectCheckIns(checkIns, section)),
+      evaluateTravelSection(section, selectCheckIns(checkIns, section)),
     ),
     ...recording.stops.map(stop =>
-      judgeStop(recording, stop, selectCheckIns(checkIns, stop)),
+      evaluateStop(recording, stop, selectCheckIns(checkIns, stop)),
     ),
   ];
   return verdicts.length > 0
@@ -92,7 +92,7 @@ export function judgeRecording(recording: Recording): Verdict[] {
         {
           label: 'unlabelled',
           result: describeCheckIns(checkIns),
-          status: 'not judged',
+          status: 'skipped',
         },
       ];
 }

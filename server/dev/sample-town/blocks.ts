@@ -2,10 +2,10 @@ import { findMinimum } from '../../src/region-import/find-minimum.ts';
 import { listStreetNames } from './names.ts';
 import {
   type Axis,
-  CENTRE,
+  CENTER,
   containsPoint,
   getAxis,
-  getCentre,
+  getCenter,
   getChord,
   getDistance,
   getPoint,
@@ -21,7 +21,7 @@ import type { Street, TownPlan } from './town-plan.ts';
 
 const OLD_TOWN_RADIUS_M = 620;
 
-export type Zone = 'oldTown' | 'suburb' | 'countryside';
+type Zone = 'oldTown' | 'suburb' | 'countryside';
 
 const MAX_BLOCK_SIZES: Record<Zone, { lengthM: number; widthM: number }> = {
   oldTown: { lengthM: 190, widthM: 125 },
@@ -36,7 +36,7 @@ export interface Block {
 }
 
 export function getZone({ radiusM }: TownPlan, point: Point): Zone {
-  const distanceM = getDistance(CENTRE, point);
+  const distanceM = getDistance(CENTER, point);
   if (distanceM < OLD_TOWN_RADIUS_M) {
     return 'oldTown';
   }
@@ -56,7 +56,7 @@ export function subdivideDistricts(
   for (const polygon of queue) {
     const block = {
       polygon,
-      zone: getZone(plan, getCentre(polygon)),
+      zone: getZone(plan, getCenter(polygon)),
       site: SITES.find(({ position }) => containsPoint(polygon, position)),
     };
     const cutAxis = fitsSite(block) ? undefined : findCutAxis(plan, block);
@@ -66,7 +66,7 @@ export function subdivideDistricts(
     }
     queue.push(...splitPolygon(polygon, cutAxis));
     if (
-      [getCentre(polygon), ...polygon].some(
+      [getCenter(polygon), ...polygon].some(
         point => getZone(plan, point) !== 'countryside',
       )
     ) {
@@ -83,10 +83,10 @@ export function subdivideDistricts(
 }
 
 function fitsSite({ polygon, site }: Block): boolean {
-  const centre = getCentre(polygon);
+  const center = getCenter(polygon);
   return (
     site !== undefined &&
-    polygon.every(point => getDistance(point, centre) < site.radiusM)
+    polygon.every(point => getDistance(point, center) < site.radiusM)
   );
 }
 
@@ -113,7 +113,7 @@ function findCutAxis(
     if (endM - startM > limitM) {
       return {
         origin: getPoint(
-          { ...axis, origin: getCentre(polygon) },
+          { ...axis, origin: getCenter(polygon) },
           (endM - startM) * random.getNumber(-0.08, 0.08),
         ),
         angle: axis.angle + Math.PI / 2 + random.getNumber(-maxSkew, maxSkew),

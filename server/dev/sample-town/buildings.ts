@@ -1,17 +1,18 @@
 import type { OsmTags } from '../../src/region-import/osm/osm.types.ts';
+import { createSpatialIndex } from '../../src/region-import/spatial-index.ts';
 import { type Block, getZone } from './blocks.ts';
 import {
   arePolygonsDisjoint,
   containsPoint,
   createRectangle,
   getAxis,
+  getBoundingBox,
   getDistance,
   getPoint,
   insetPolygon,
   type Polygon,
   type Range,
 } from './plane-geometry.ts';
-import { createSpatialIndex } from './spatial-index.ts';
 import type { Shape, Street, TownPlan } from './town-plan.ts';
 import { listVenueTags } from './venues.ts';
 
@@ -116,11 +117,13 @@ function createFootprintAllocator(
       footprints: [] as Polygon[],
     }))
     .filter(({ outline }) => outline.length > 0);
-  const findNearbyPlots = createSpatialIndex(plots, ({ outline }) => outline);
+  const findNearbyPlots = createSpatialIndex(plots, ({ outline }) =>
+    getBoundingBox(outline),
+  );
 
   return footprint => {
-    const plot = findNearbyPlots(footprint).find(({ outline }) =>
-      footprint.every(point => containsPoint(outline, point)),
+    const plot = findNearbyPlots(getBoundingBox(footprint)).find(
+      ({ outline }) => footprint.every(point => containsPoint(outline, point)),
     );
     if (
       !plot?.footprints.every(other => arePolygonsDisjoint(footprint, other))

@@ -3,7 +3,7 @@ import type { Block } from './blocks.ts';
 import {
   type Axis,
   getAxis,
-  getCentre,
+  getCenter,
   getDistance,
   getPoint,
   insetPolygon,
@@ -23,7 +23,7 @@ export function createLandUse(
   { polygon, zone, site }: Block,
 ): Shape[] {
   if (site) {
-    const centrepiece: Shape =
+    const centralShape: Shape =
       site.tags.leisure === 'park'
         ? {
             type: 'area',
@@ -37,7 +37,7 @@ export function createLandUse(
           };
     return [
       { type: 'area', points: insetPolygon(polygon, 7), tags: site.tags },
-      centrepiece,
+      centralShape,
     ];
   }
   if (zone === 'countryside') {
@@ -52,13 +52,13 @@ export function createLandUse(
   return [{ type: 'area', points: polygon, tags: { landuse: 'residential' } }];
 }
 
-/** A loop around the centre of a site, with a path to the middle of each side. */
+/** A loop around the center of a site, with a path to the middle of each side. */
 export function createSitePaths({ polygon, site }: Block): Street[] {
   if (!site) {
     return [];
   }
   const isPark = site.tags.leisure === 'park';
-  const targets = isPark ? createLoop(polygon, 0.62) : [getCentre(polygon)];
+  const targets = isPark ? createLoop(polygon, 0.62) : [getCenter(polygon)];
   const entrances = listEdges(polygon).map(edge => {
     const start = interpolatePoint(edge, 0.5);
     return {
@@ -72,9 +72,9 @@ export function createSitePaths({ polygon, site }: Block): Street[] {
   }));
 }
 
-/** An axis through the centre of `polygon`, parallel to the nearest edge, and the distance to that edge. */
+/** An axis through the center of `polygon`, parallel to the nearest edge, and the distance to that edge. */
 function measureInterior(polygon: Polygon): { axis: Axis; clearanceM: number } {
-  const origin = getCentre(polygon);
+  const origin = getCenter(polygon);
   const nearestEdge = findMinimum(
     listEdges(polygon).map(getAxis),
     edge => projectPoint(edge, origin).leftM,

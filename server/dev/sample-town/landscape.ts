@@ -1,7 +1,7 @@
 import { DISTRICTS } from './names.ts';
 import {
   type Axis,
-  CENTRE,
+  CENTER,
   createRectangle,
   getChord,
   getPoint,
@@ -29,7 +29,7 @@ export function createLandscape(plan: TownPlan): Shape[] {
     ...createRailway(plan),
     {
       type: 'point',
-      points: [{ ...CENTRE, y: 20 }],
+      points: [{ ...CENTER, y: 20 }],
       tags: { place: 'town', name: 'Larkhaven', population: '42000' },
     },
     ...DISTRICTS.map(({ name, ...position }): Shape => ({

@@ -1,7 +1,7 @@
 import { RADIAL_ROAD_NAMES, RING_ROAD_NAMES } from './names.ts';
 import {
   type Axis,
-  CENTRE,
+  CENTER,
   clipPolygon,
   getAxis,
   getChord,
@@ -20,7 +20,7 @@ import {
   type TownPlan,
 } from './town-plan.ts';
 
-/** The direction of each radial road, and its distances from the centre at the two ring roads. */
+/** The direction of each radial road, and its distances from the center at the two ring roads. */
 const RADIALS = [
   { angle: 0.25, innerM: 470, outerM: 1130 },
   { angle: 1.2, innerM: 400, outerM: 1240 },
@@ -31,16 +31,16 @@ const RADIALS = [
   { angle: 5.45, innerM: 440, outerM: 1380 },
 ];
 
-const HIGH_STREET: Axis = { origin: CENTRE, angle: 0.1 };
+const HIGH_STREET: Axis = { origin: CENTER, angle: 0.1 };
 
-export interface RoadLayout {
+interface RoadLayout {
   streets: Street[];
   /** The areas between the main roads, the river and the railway. */
   districts: Polygon[];
 }
 
 export function layOutMainRoads(plan: TownPlan): RoadLayout {
-  const axes = RADIALS.map(({ angle }) => ({ origin: CENTRE, angle }));
+  const axes = RADIALS.map(({ angle }) => ({ origin: CENTER, angle }));
   const innerRing = RADIALS.map(({ innerM }, index) =>
     getPoint(axes[index]!, innerM),
   );
@@ -118,8 +118,8 @@ function listSectors(
   const outerEdges = listEdges(outerRing);
   return listEdges(innerRing).flatMap(({ start, end }, index) => {
     const sides = [
-      { start: CENTRE, end: start },
-      { start: end, end: CENTRE },
+      { start: CENTER, end: start },
+      { start: end, end: CENTER },
       { start: end, end: start },
     ];
     return splitPolygon(

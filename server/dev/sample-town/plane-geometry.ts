@@ -1,4 +1,7 @@
-/** Metres east and north of the town centre. */
+import type { Bounds } from '../../src/modules/regions/region.types.ts';
+import { getBounds } from '../../src/region-import/osm/geometry.ts';
+
+/** Meters east and north of the town center. */
 export interface Point {
   x: number;
   y: number;
@@ -20,10 +23,10 @@ export interface Segment {
 
 export type Range = [min: number, max: number];
 
-export const CENTRE: Point = { x: 0, y: 0 };
+export const CENTER: Point = { x: 0, y: 0 };
 
 /** Absorbs rounding error where a street ends exactly on another. */
-export const TOLERANCE_M = 0.001;
+const TOLERANCE_M = 0.001;
 
 export function getDistance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
@@ -51,7 +54,7 @@ export function projectPoint(
   point: Point,
 ): { alongM: number; leftM: number } {
   const { x, y } = getPoint(
-    { origin: CENTRE, angle: -angle },
+    { origin: CENTER, angle: -angle },
     point.x - origin.x,
     point.y - origin.y,
   );
@@ -62,7 +65,7 @@ export function shiftAxis(axis: Axis, leftM: number): Axis {
   return { origin: getPoint(axis, 0, leftM), angle: axis.angle };
 }
 
-export function reverseAxis({ origin, angle }: Axis): Axis {
+function reverseAxis({ origin, angle }: Axis): Axis {
   return { origin, angle: angle + Math.PI };
 }
 
@@ -124,7 +127,7 @@ export function getRange(points: Point[], axis: Axis): Range {
   return [Math.min(...distances), Math.max(...distances)];
 }
 
-export function isLeftOf(axis: Axis, point: Point): boolean {
+function isLeftOf(axis: Axis, point: Point): boolean {
   return projectPoint(axis, point).leftM > TOLERANCE_M;
 }
 
@@ -176,12 +179,25 @@ export function arePolygonsDisjoint(first: Polygon, second: Polygon): boolean {
 }
 
 /** The mean of the vertices. */
-export function getCentre(polygon: Polygon): Point {
+export function getCenter(polygon: Polygon): Point {
   return polygon.reduce(
     (mean, { x, y }) => ({
       x: mean.x + x / polygon.length,
       y: mean.y + y / polygon.length,
     }),
-    CENTRE,
+    CENTER,
   );
+}
+
+/** The bounding box in meters, with a margin of `TOLERANCE_M`. */
+export function getBoundingBox(points: Point[]): Bounds {
+  const { west, south, east, north } = getBounds(
+    points.map(({ x, y }) => [x, y]),
+  );
+  return {
+    west: west - TOLERANCE_M,
+    south: south - TOLERANCE_M,
+    east: east + TOLERANCE_M,
+    north: north + TOLERANCE_M,
+  };
 }

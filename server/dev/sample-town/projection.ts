@@ -1,6 +1,6 @@
 import type { Bounds } from '../../src/modules/regions/region.types.ts';
 import {
-  CENTRE,
+  CENTER,
   createRectangle,
   getAxis,
   getDistance,
@@ -11,29 +11,29 @@ import {
 import { RIVER } from './town-plan.ts';
 
 /** On the Dogger Bank in the North Sea, over 150 km from any real town. */
-export const SAMPLE_TOWN_CENTRE = { lat: 54.75, lng: 2.25 };
+export const SAMPLE_TOWN_CENTER = { lat: 54.75, lng: 2.25 };
 
-const METRES_PER_DEGREE_LAT = 111_320;
-const METRES_PER_DEGREE_LNG =
-  METRES_PER_DEGREE_LAT * Math.cos((SAMPLE_TOWN_CENTRE.lat * Math.PI) / 180);
+const METERS_PER_DEGREE_LAT = 111_320;
+const METERS_PER_DEGREE_LNG =
+  METERS_PER_DEGREE_LAT * Math.cos((SAMPLE_TOWN_CENTER.lat * Math.PI) / 180);
 
-const WARPED_CENTRE = warpPoint(CENTRE);
+const WARPED_CENTER = warpPoint(CENTER);
 
-/** Converts a warped point to coordinates. The town centre maps to `SAMPLE_TOWN_CENTRE`. */
+/** Converts a warped point to coordinates. The town center maps to `SAMPLE_TOWN_CENTER`. */
 export function getCoordinates({ x, y }: Point): { lat: number; lon: number } {
   return {
-    lat: SAMPLE_TOWN_CENTRE.lat + (y - WARPED_CENTRE.y) / METRES_PER_DEGREE_LAT,
-    lon: SAMPLE_TOWN_CENTRE.lng + (x - WARPED_CENTRE.x) / METRES_PER_DEGREE_LNG,
+    lat: SAMPLE_TOWN_CENTER.lat + (y - WARPED_CENTER.y) / METERS_PER_DEGREE_LAT,
+    lon: SAMPLE_TOWN_CENTER.lng + (x - WARPED_CENTER.x) / METERS_PER_DEGREE_LNG,
   };
 }
 
 export function getTownBounds(halfWidthM: number): Bounds {
-  const { lat, lng } = SAMPLE_TOWN_CENTRE;
+  const { lat, lng } = SAMPLE_TOWN_CENTER;
   return {
-    west: lng - halfWidthM / METRES_PER_DEGREE_LNG,
-    south: lat - halfWidthM / METRES_PER_DEGREE_LAT,
-    east: lng + halfWidthM / METRES_PER_DEGREE_LNG,
-    north: lat + halfWidthM / METRES_PER_DEGREE_LAT,
+    west: lng - halfWidthM / METERS_PER_DEGREE_LNG,
+    south: lat - halfWidthM / METERS_PER_DEGREE_LAT,
+    east: lng + halfWidthM / METERS_PER_DEGREE_LNG,
+    north: lat + halfWidthM / METERS_PER_DEGREE_LAT,
   };
 }
 

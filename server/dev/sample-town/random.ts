@@ -4,6 +4,7 @@ import { mersenne } from 'pure-rand/generator/mersenne';
 export interface Random {
   getNumber(min: number, max: number): number;
   getBoolean(probability: number): boolean;
+  pickItem<Item>(items: Item[]): Item;
   shuffleItems<Item>(items: Item[]): Item[];
 }
 
@@ -12,6 +13,8 @@ export function createRandom(seed: number): Random {
   return {
     getNumber: (min, max) => min + (max - min) * uniformFloat64(generator),
     getBoolean: probability => uniformFloat64(generator) < probability,
+    pickItem: items =>
+      items[Math.floor(items.length * uniformFloat64(generator))]!,
     shuffleItems: items =>
       items
         .map(item => ({ item, sortKey: uniformFloat64(generator) }))

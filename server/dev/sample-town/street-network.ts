@@ -1,6 +1,8 @@
+import { createSpatialIndex } from '../../src/region-import/spatial-index.ts';
 import {
   findCrossing,
   getAxis,
+  getBoundingBox,
   getDistance,
   interpolatePoint,
   listSegments,
@@ -9,7 +11,6 @@ import {
   type Segment,
   shiftAxis,
 } from './plane-geometry.ts';
-import { createSpatialIndex } from './spatial-index.ts';
 import { RIVER, RIVER_MARGIN_M, type Shape, type Street } from './town-plan.ts';
 
 const BRIDGE_HALF_LENGTH_M = RIVER_MARGIN_M - 15;
@@ -17,12 +18,13 @@ const BRIDGE_HALF_LENGTH_M = RIVER_MARGIN_M - 15;
 /** Turns streets into lines that share a point wherever they meet, with bridges over the river. */
 export function connectStreets(streets: Street[]): Shape[] {
   const sections = streets.flatMap(splitAtRiver);
-  const findNearbySections = createSpatialIndex(sections, ({ start, end }) => [
-    start,
-    end,
-  ]);
+  const findNearbySections = createSpatialIndex(sections, ({ start, end }) =>
+    getBoundingBox([start, end]),
+  );
   return sections.map(section => {
-    const junctions = findNearbySections([section.start, section.end])
+    const junctions = findNearbySections(
+      getBoundingBox([section.start, section.end]),
+    )
       .filter(other => findCrossing(other, getAxis(section)))
       .flatMap(other => findCrossing(section, getAxis(other)) ?? []);
     return {

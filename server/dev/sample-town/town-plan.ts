@@ -2,7 +2,7 @@
 import type { OsmTags } from '../../src/region-import/osm/osm.types.ts';
 import {
   type Axis,
-  CENTRE,
+  CENTER,
   clipPolygon,
   createRectangle,
   type Point,
@@ -18,7 +18,7 @@ const RADIUS_M = 1800;
 export const RIVER: Axis = { origin: { x: 0, y: -680 }, angle: 0.1 };
 export const RAILWAY: Axis = { origin: { x: -790, y: 590 }, angle: 0.93 };
 
-/** The distance from each centre line to the nearest blocks. */
+/** The distance from each center line to the nearest blocks. */
 export const RIVER_MARGIN_M = 75;
 export const RAILWAY_MARGIN_M = 36;
 
@@ -51,7 +51,7 @@ export function createTownPlan(areaScale: number): TownPlan {
     radiusM,
     seafront,
     outline: clipPolygon(
-      createRectangle({ origin: CENTRE, angle: 0 }, range, range),
+      createRectangle({ origin: CENTER, angle: 0 }, range, range),
       seafront,
     ),
   };

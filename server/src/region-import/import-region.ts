@@ -40,7 +40,7 @@ interface ImportDependencies {
   dataDirectory: string;
 }
 
-export interface ImportResult {
+interface ImportResult {
   region: Region;
   placeCount: number;
   tileCount: number;

@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { resolveArgumentPath } from './argument-path.ts';
 import { getRequiredHeapMib } from './heap-limit.ts';
 import { validatePbfFile } from './osm/pbf-file.ts';
 import {
@@ -24,8 +25,7 @@ async function runImportCommand([
   ) {
     throw new RegionImportError('Usage: npm run region:import -- FILE.osm.pbf');
   }
-  // npm runs scripts in the package directory and passes the caller's directory as INIT_CWD.
-  const filePath = path.resolve(process.env.INIT_CWD ?? '.', fileArgument);
+  const filePath = resolveArgumentPath(fileArgument);
   const { sizeMb } = await validatePbfFile(filePath);
 
   // The heap limit is fixed when a process starts. The default is too low for a

@@ -9,7 +9,7 @@ import type { OsmExtract } from '../../../src/region-import/osm/osm.types.ts';
 import { readExtract } from '../../../src/region-import/osm/read-extract.ts';
 import { buildSeaPolygons } from '../../../src/region-import/tiles/sea.ts';
 import { buildRegionTestApp } from '../../../test/support/region-app.ts';
-import { SAMPLE_TOWN_CENTRE } from '../projection.ts';
+import { SAMPLE_TOWN_CENTER } from '../projection.ts';
 import { writeSampleTown } from '../sample-town.ts';
 import { SITES } from '../sites.ts';
 
@@ -53,10 +53,10 @@ describe('the sample town', () => {
     ).toBe(0);
   });
 
-  it('has its centre in the middle of its bounds', () => {
+  it('has its center in the middle of its bounds', () => {
     const { west, south, east, north } = extract.bounds;
 
-    expect(SAMPLE_TOWN_CENTRE).toEqual({
+    expect(SAMPLE_TOWN_CENTER).toEqual({
       lat: expect.closeTo((south + north) / 2, 6),
       lng: expect.closeTo((west + east) / 2, 6),
     });
@@ -95,7 +95,7 @@ describe('the sample town', () => {
     expect(reachedVertices.size).toBe(neighbours.size);
   });
 
-  it("has the browser tests' destinations 1 to 1.5 km on foot from its centre", async () => {
+  it("has the browser tests' destinations 1 to 1.5 km on foot from its center", async () => {
     const labels = [
       'Corn Exchange',
       'Larkhaven Library',
@@ -114,7 +114,7 @@ describe('the sample town', () => {
         .executeTakeFirstOrThrow();
       const route = await planRoute({
         mode: 'walk',
-        origin: SAMPLE_TOWN_CENTRE,
+        origin: SAMPLE_TOWN_CENTER,
         destination,
       });
 

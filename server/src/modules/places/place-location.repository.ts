@@ -1,13 +1,13 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { LatLng } from '../../domain/index.ts';
-import { getBoundsAround } from './expand-bounds.ts';
+import { getBoundsAround } from '../regions/bounds.ts';
 import type { PlaceCategory } from './place-category.ts';
 import { buildDistanceM, RESULT_COLUMNS } from './place-sql.ts';
 import type { PlaceResult } from './place.schema.ts';
 import type { PlaceShape } from './place.types.ts';
 
-export interface LocatedPlace extends PlaceResult {
+interface LocatedPlace extends PlaceResult {
   distanceM: number;
 }
 
@@ -41,14 +41,14 @@ export function findPlacesAround(
     .execute();
 }
 
-export interface NotablePlaceFilter {
+interface NotablePlaceFilter {
   location: LatLng;
   radiusM: number;
   excludedCategories: PlaceCategory[];
   limit: number;
 }
 
-/** Orders by importance, which counts for a third at `radiusM`. */
+/** Orders by importance, weighted from 1 at `location` to 1/3 at `radiusM`. */
 export function findNotablePlaces(
   database: Database,
   { location, radiusM, excludedCategories, limit }: NotablePlaceFilter,

@@ -1,6 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { LatLng } from '../../domain/index.ts';
-import { METERS_PER_DEGREE } from './expand-bounds.ts';
+import { METERS_PER_DEGREE } from '../regions/bounds.ts';
 
 export const RESULT_COLUMNS = [
   'label',

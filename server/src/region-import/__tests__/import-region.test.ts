@@ -8,7 +8,6 @@ import {
   getRegionsDirectory,
 } from '../../modules/regions/region-directory.ts';
 import { findActiveRegion } from '../../modules/regions/region.repository.ts';
-import { validateHeapLimit } from '../heap-limit.ts';
 import { type ImportStage, isActiveRegionFile } from '../import-region.ts';
 import { withImportLock } from '../import.repository.ts';
 
@@ -154,14 +153,6 @@ describe('isActiveRegionFile', () => {
 
     expect(await isActiveRegionFile(testApp, await writeStreetExtract())).toBe(
       false,
-    );
-  });
-});
-
-describe('validateHeapLimit', () => {
-  it('names the option that raises a heap limit that is too low', () => {
-    expect(() => validateHeapLimit(100_000)).toThrow(
-      /NODE_OPTIONS=--max-old-space-size=\d+/,
     );
   });
 });

@@ -42,6 +42,15 @@ export function getRingAreaM2(ring: Ring): number {
   return area({ type: 'Polygon', coordinates: [ring] });
 }
 
+/** By the shoelace formula. An open `line` is closed from its end to its start. */
+export function isClockwise(line: Position[]): boolean {
+  const signedArea = line.reduce((sum, [lng, lat], index) => {
+    const [nextLng, nextLat] = line[(index + 1) % line.length]!;
+    return sum + (nextLng - lng) * (nextLat + lat);
+  }, 0);
+  return signedArea > 0;
+}
+
 export function isRing(line: Position[]): boolean {
   const [first, last] = [line[0]!, line.at(-1)!];
   return line.length >= 4 && first[0] === last[0] && first[1] === last[1];

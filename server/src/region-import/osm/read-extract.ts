@@ -49,16 +49,16 @@ export async function readExtract(
     },
   );
 
-  if (
-    !features.some(
-      ({ tags, geometry }) => tags.highway && geometry.type === 'LineString',
-    )
-  ) {
+  if (!features.some(isStreet)) {
     throw new RegionImportError(
       `${filePath} contains no streets. It may be truncated or filtered.`,
     );
   }
   return { bounds: getExtractBounds(index.nodes, headerBox), features };
+}
+
+function isStreet({ tags, geometry }: OsmFeature): boolean {
+  return 'highway' in tags && geometry.type === 'LineString';
 }
 
 function indexElement(index: ElementIndex, element: OsmElement): void {
@@ -74,29 +74,30 @@ function createFeatures(
   element: OsmElement,
 ): OsmFeature[] {
   const { tags } = element;
-  if (!tags) {
-    return [];
+  return tags
+    ? resolveGeometries(index, element, tags).map(geometry => ({
+        tags,
+        geometry,
+      }))
+    : [];
+}
+
+function resolveGeometries(
+  index: ElementIndex,
+  element: OsmElement,
+  tags: OsmTags,
+): OsmGeometry[] {
+  switch (element.type) {
+    case 'node':
+      // Trees, crossings and street lamps can be half of an extract's features, and nothing uses them.
+      return tags.name || tags['addr:housenumber']
+        ? [{ type: 'Point', coordinates: [element.lon, element.lat] }]
+        : [];
+    case 'way':
+      return resolveWay(index, element.refs, tags);
+    case 'relation':
+      return resolveRelation(index, element);
   }
-  if (element.type === 'node') {
-    // Trees, crossings and street lamps can be half of an extract's features, and nothing uses them.
-    const isPlace = tags.name || tags['addr:housenumber'];
-    return isPlace
-      ? [
-          {
-            tags,
-            geometry: {
-              type: 'Point',
-              coordinates: [element.lon, element.lat],
-            },
-          },
-        ]
-      : [];
-  }
-  const geometries =
-    element.type === 'way'
-      ? resolveWay(index, element.refs, tags)
-      : resolveRelation(index, element);
-  return geometries.map(geometry => ({ tags, geometry }));
 }
 
 function resolveWay(

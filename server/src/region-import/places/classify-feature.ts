@@ -96,11 +96,22 @@ const RULES = TAG_RULES.map(([key, values, category, importance]) => ({
   importance,
 }));
 
+/** What people type for a tag value, where that differs from the value. */
+const KEYWORDS_BY_TAG: Partial<Record<string, string>> = {
+  'railway=station': 'train railway station',
+  'railway=halt': 'train railway station',
+  'railway=subway_entrance': 'subway metro underground station',
+  'aeroway=aerodrome': 'airport',
+  'amenity=fuel': 'fuel petrol gas station',
+  'amenity=police': 'police station',
+  'amenity=pharmacy': 'pharmacy chemist drugstore',
+};
+
 interface Classification {
   category: PlaceCategory;
   importance: number;
-  /** The value of the deciding tag, such as "pharmacy". */
-  kind: string;
+  /** Searchable words for the kind of place, such as "museum". */
+  kindKeywords: string;
 }
 
 /** OSM has no measure of popularity. An encyclopedia entry and a large area correlate with it. */
@@ -117,11 +128,11 @@ export function classifyFeature(
   feature: OsmFeature,
 ): Classification | undefined {
   for (const { key, values, category, importance } of RULES) {
-    const kind = feature.tags[key];
-    if (kind && (values.includes(kind) || values.includes(ANY_VALUE))) {
+    const value = feature.tags[key];
+    if (value && (values.includes(value) || values.includes(ANY_VALUE))) {
       return {
         category,
-        kind,
+        kindKeywords: KEYWORDS_BY_TAG[`${key}=${value}`] ?? value,
         importance: Math.min(1, importance + getProminenceBonus(feature)),
       };
     }

@@ -14,14 +14,14 @@ export function readTagText(tags: OsmTags, key: string): string {
 /** German is also typed with "ue" for "ü", and with "Straße" both joined and separate. */
 function listSpellings(name: string): string[] {
   const lowercase = name.toLowerCase();
-  return [
-    lowercase,
-    lowercase.replace(/[äöü]/g, umlaut => UMLAUT_SPELLINGS[umlaut]!),
-    lowercase.replace(
-      /([ -]?)(straße|strasse|gasse|platz|weg|allee|bahnhof|kirche)$/,
-      (_, separator, suffix) => (separator ? suffix : ` ${suffix}`),
-    ),
-  ];
+  const withSeparatorToggled = lowercase.replace(
+    /([ -]?)(straße|strasse|gasse|platz|weg|allee|bahnhof|kirche)$/,
+    (_, separator, suffix) => (separator ? suffix : ` ${suffix}`),
+  );
+  return [lowercase, withSeparatorToggled].flatMap(spelling => [
+    spelling,
+    spelling.replace(/[äöü]/g, umlaut => UMLAUT_SPELLINGS[umlaut]!),
+  ]);
 }
 
 /** Every name of a feature: translations, former and colloquial names, and other spellings. */

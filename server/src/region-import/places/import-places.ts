@@ -7,6 +7,7 @@ import {
 import { insertPlaces } from '../../modules/places/place-import.repository.ts';
 import type { NewPlace, PlaceShape } from '../../modules/places/place.types.ts';
 import { formatSecondLine } from '../../modules/places/place-text.ts';
+import { findMinimum } from '../find-minimum.ts';
 import {
   getBounds,
   getRepresentativePosition,
@@ -22,13 +23,10 @@ import { readSourcePlaces, type SourcePlace } from './source-place.ts';
 function findCentralVertex(positions: Position[]): LatLng {
   const { west, south, east, north } = getBounds(positions);
   const center = { lat: (south + north) / 2, lng: (west + east) / 2 };
-  return positions
-    .map(([lng, lat]) => ({ lat, lng }))
-    .reduce((nearest, vertex) =>
-      getDistanceM(vertex, center) < getDistanceM(nearest, center)
-        ? vertex
-        : nearest,
-    );
+  return findMinimum(
+    positions.map(([lng, lat]) => ({ lat, lng })),
+    vertex => getDistanceM(vertex, center),
+  );
 }
 
 function locateGroup(

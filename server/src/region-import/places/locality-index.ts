@@ -1,8 +1,8 @@
-import Flatbush from 'flatbush';
 import { getDistanceM, type LatLng } from '../../domain/index.ts';
-import { getBoundsAround } from '../../modules/places/expand-bounds.ts';
+import { getBoundsAround } from '../../modules/regions/bounds.ts';
 import { getRepresentativePosition } from '../osm/geometry.ts';
 import type { OsmFeature } from '../osm/osm.types.ts';
+import { createSpatialIndex } from '../spatial-index.ts';
 import { readTagText } from './feature-names.ts';
 
 type RadiusByPlaceTag = Partial<Record<string, number>>;
@@ -36,23 +36,12 @@ function indexLocalities(
     const [lng, lat] = getRepresentativePosition(geometry);
     return { name: readTagText(tags, 'name'), lat, lng, radiusM };
   });
-  if (localities.length === 0) {
-    return () => undefined;
-  }
-  const spatialIndex = new Flatbush(localities.length);
-  for (const locality of localities) {
-    const { west, south, east, north } = getBoundsAround(
-      locality,
-      locality.radiusM,
-    );
-    spatialIndex.add(west, south, east, north);
-  }
-  spatialIndex.finish();
+  const findLocalities = createSpatialIndex(localities, locality =>
+    getBoundsAround(locality, locality.radiusM),
+  );
 
   return location => {
-    const [nearest] = spatialIndex
-      .search(location.lng, location.lat, location.lng, location.lat)
-      .map(index => localities[index]!)
+    const [nearest] = findLocalities(getBoundsAround(location, 0))
       .map(locality => ({
         name: locality.name,
         relativeDistance: getDistanceM(location, locality) / locality.radiusM,

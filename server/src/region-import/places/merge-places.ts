@@ -1,7 +1,6 @@
-import { expandBounds } from '../../modules/places/expand-bounds.ts';
+import { expandBounds, hasOverlap } from '../../modules/regions/bounds.ts';
 import type { PlaceCategory } from '../../modules/places/place-category.ts';
 import { toSearchText } from '../../modules/places/search/search-text.ts';
-import type { Bounds } from '../../modules/regions/region.types.ts';
 import type { SourcePlace } from './source-place.ts';
 
 /** The largest gap between two features of the same name that are still one place. */
@@ -12,15 +11,6 @@ const MERGE_GAPS_M: Partial<Record<PlaceCategory, number>> = {
   locality: 500,
   busStop: 300,
 };
-
-function hasOverlap(first: Bounds, second: Bounds): boolean {
-  return (
-    first.west <= second.east &&
-    second.west <= first.east &&
-    first.south <= second.north &&
-    second.south <= first.north
-  );
-}
 
 /** A building or a site is often mapped apart from its occupant, under the same name. */
 function hasCompatibleCategory(
@@ -33,9 +23,11 @@ function hasCompatibleCategory(
   );
 }
 
-function clusterByDistance(namesakes: SourcePlace[]): SourcePlace[][] {
+function clusterByDistance(sameNamePlaces: SourcePlace[]): SourcePlace[][] {
   const unassigned = new Set(
-    namesakes.sort((first, second) => second.importance - first.importance),
+    sameNamePlaces.sort(
+      (first, second) => second.importance - first.importance,
+    ),
   );
   const clusters: SourcePlace[][] = [];
   for (const primary of unassigned) {
@@ -43,14 +35,14 @@ function clusterByDistance(namesakes: SourcePlace[]): SourcePlace[][] {
     const cluster = [primary];
     // Breadth-first search: the loop also visits the members that it appends.
     for (const member of cluster) {
-      const reach = expandBounds(
+      const searchBounds = expandBounds(
         member.bounds,
         MERGE_GAPS_M[primary.category] ?? DEFAULT_MERGE_GAP_M,
       );
       for (const other of unassigned) {
         if (
           hasCompatibleCategory(primary, other) &&
-          hasOverlap(reach, other.bounds)
+          hasOverlap(searchBounds, other.bounds)
         ) {
           unassigned.delete(other);
           cluster.push(other);
@@ -67,9 +59,9 @@ export function groupSourcePlaces(places: SourcePlace[]): SourcePlace[][] {
   const placesByName = new Map<string, SourcePlace[]>();
   for (const place of places) {
     const name = toSearchText(place.label);
-    const namesakes = placesByName.get(name) ?? [];
-    namesakes.push(place);
-    placesByName.set(name, namesakes);
+    const sameNamePlaces = placesByName.get(name) ?? [];
+    sameNamePlaces.push(place);
+    placesByName.set(name, sameNamePlaces);
   }
   return [...placesByName.values()].flatMap(clusterByDistance);
 }

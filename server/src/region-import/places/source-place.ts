@@ -1,7 +1,7 @@
 import type { PlaceCategory } from '../../modules/places/place-category.ts';
 import type { Bounds } from '../../modules/regions/region.types.ts';
 import { getBounds, listPositions } from '../osm/geometry.ts';
-import type { OsmFeature } from '../osm/osm.types.ts';
+import type { OsmFeature, OsmTags } from '../osm/osm.types.ts';
 import { classifyFeature } from './classify-feature.ts';
 import { listNames, readTagText } from './feature-names.ts';
 
@@ -23,6 +23,12 @@ export interface SourcePlace extends OsmFeature {
   bounds: Bounds;
 }
 
+/** The fields in which the places of one feature differ. */
+type PlaceIdentity = Pick<
+  SourcePlace,
+  'label' | 'names' | 'category' | 'importance' | 'keywords'
+>;
+
 function usesNumberFirst(features: OsmFeature[]): boolean {
   const streetNames = features.flatMap(({ tags }) => tags['addr:street'] ?? []);
   return (
@@ -31,58 +37,69 @@ function usesNumberFirst(features: OsmFeature[]): boolean {
   );
 }
 
+function readStreet(tags: OsmTags): string {
+  return readTagText(tags, 'addr:street') || readTagText(tags, 'addr:place');
+}
+
+function formatAddress(
+  street: string,
+  tags: OsmTags,
+  isNumberFirst: boolean,
+): string {
+  const houseNumber = readTagText(tags, 'addr:housenumber');
+  const parts = isNumberFirst ? [houseNumber, street] : [street, houseNumber];
+  return street && parts.join(' ').trim();
+}
+
+function readNamedPlace(feature: OsmFeature): PlaceIdentity | undefined {
+  const label = readTagText(feature.tags, 'name');
+  const classification = label && classifyFeature(feature);
+  if (!classification) {
+    return undefined;
+  }
+  const { category, importance, kindKeywords } = classification;
+  // A name with no letter, such as "5", does not identify a building or an entrance.
+  if (category === 'other' && !/\p{Letter}/u.test(label)) {
+    return undefined;
+  }
+  const names = listNames(feature.tags);
+  return { label, names, category, importance, keywords: [kindKeywords] };
+}
+
+function readAddress(
+  tags: OsmTags,
+  isNumberFirst: boolean,
+): PlaceIdentity | undefined {
+  const street = readStreet(tags);
+  if (!street || !readTagText(tags, 'addr:housenumber')) {
+    return undefined;
+  }
+  return {
+    label: formatAddress(street, tags, isNumberFirst),
+    names: listNames({ name: street }).map(name =>
+      formatAddress(name, tags, isNumberFirst),
+    ),
+    category: 'address',
+    importance: ADDRESS_IMPORTANCE,
+    keywords: [],
+  };
+}
+
 /** A shop with a house number gives two places: the shop and the address. */
 function readFeature(
   feature: OsmFeature,
   isNumberFirst: boolean,
 ): SourcePlace[] {
   const { tags, geometry } = feature;
-  const name = readTagText(tags, 'name');
-  const street =
-    readTagText(tags, 'addr:street') || readTagText(tags, 'addr:place');
-  const houseNumber = readTagText(tags, 'addr:housenumber');
-  const addHouseNumber = (text: string): string =>
-    (isNumberFirst
-      ? `${houseNumber} ${text}`
-      : `${text} ${houseNumber}`
-    ).trim();
-  const streetAddress = street && addHouseNumber(street);
-  const keywords = [readTagText(tags, 'addr:postcode')];
-  const common = {
-    ...feature,
-    streetAddress,
-    keywords,
-    bounds: getBounds(listPositions(geometry)),
-  };
-
-  const places: SourcePlace[] = [];
-  const classification = name && classifyFeature(feature);
-  // A building or an entrance that is named only "5" cannot be told from the others.
-  if (
-    classification &&
-    (classification.category !== 'other' || /\p{Letter}/u.test(name))
-  ) {
-    const { kind, category, importance } = classification;
-    places.push({
-      ...common,
-      label: name,
-      names: listNames(tags),
-      category,
-      importance,
-      keywords: [...keywords, kind],
-    });
-  }
-  if (street && houseNumber) {
-    const names = listNames({ name: street }).map(addHouseNumber);
-    places.push({
-      ...common,
-      label: streetAddress,
-      names,
-      category: 'address',
-      importance: ADDRESS_IMPORTANCE,
-    });
-  }
-  return places;
+  return [readNamedPlace(feature), readAddress(tags, isNumberFirst)]
+    .filter(identity => identity !== undefined)
+    .map(identity => ({
+      ...feature,
+      ...identity,
+      keywords: [readTagText(tags, 'addr:postcode'), ...identity.keywords],
+      streetAddress: formatAddress(readStreet(tags), tags, isNumberFirst),
+      bounds: getBounds(listPositions(geometry)),
+    }));
 }
 
 export function readSourcePlaces(features: OsmFeature[]): SourcePlace[] {

@@ -1,23 +1,20 @@
-import type { OsmFeature, Position } from '../osm/osm.types.ts';
+import { isClockwise } from '../osm/geometry.ts';
+import type { OsmFeature } from '../osm/osm.types.ts';
 
-/** The shoelace sum, which is positive when `line` curves counterclockwise. */
-function getSignedArea(line: Position[]): number {
-  return line.reduce((sum, [lng, lat], index) => {
-    const [nextLng, nextLat] = line[(index + 1) % line.length]!;
-    return sum + (lng - nextLng) * (lat + nextLat);
-  }, 0);
-}
+/** A shorter way is straight, so it has no direction of rotation. */
+const MIN_ARC_VERTEX_COUNT = 3;
 
 /**
  * A city extract has no country boundary to look up, but roundabouts run clockwise exactly where
  * traffic keeps left. An extract without roundabouts is taken to have right-hand traffic.
  */
 export function hasRightHandTraffic(features: OsmFeature[]): boolean {
-  let counterclockwiseMargin = 0;
-  for (const { tags, geometry } of features) {
-    if (tags.junction === 'roundabout' && geometry.type === 'LineString') {
-      counterclockwiseMargin += Math.sign(getSignedArea(geometry.coordinates));
-    }
-  }
-  return counterclockwiseMargin >= 0;
+  const arcs = features
+    .flatMap(({ tags, geometry }) =>
+      tags.junction === 'roundabout' && geometry.type === 'LineString'
+        ? [geometry.coordinates]
+        : [],
+    )
+    .filter(line => line.length >= MIN_ARC_VERTEX_COUNT);
+  return arcs.filter(isClockwise).length <= arcs.length / 2;
 }

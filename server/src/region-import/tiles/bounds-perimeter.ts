@@ -1,4 +1,4 @@
-import { getBoundsRing } from '../../modules/regions/bounds-ring.ts';
+import { getBoundsRing } from '../../modules/regions/bounds.ts';
 import type { Bounds } from '../../modules/regions/region.types.ts';
 import { findMinimum } from '../find-minimum.ts';
 import type { Position, Ring } from '../osm/osm.types.ts';

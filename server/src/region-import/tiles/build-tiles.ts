@@ -1,5 +1,4 @@
 import { gzipSync } from 'node:zlib';
-import Flatbush from 'flatbush';
 import GeoJSONVT from 'geojson-vt';
 import type { Bounds } from '../../modules/regions/region.types.ts';
 import {
@@ -8,6 +7,7 @@ import {
   type TileAddress,
 } from '../../modules/tiles/tile.types.ts';
 import { getBounds, listPositions } from '../osm/geometry.ts';
+import { createSpatialIndex } from '../spatial-index.ts';
 import { encodeTile, TILE_EXTENT } from './encode-tile.ts';
 import type { MapFeature } from './map-features.ts';
 import { getTileBounds, listTileAddresses } from './tile-grid.ts';
@@ -28,10 +28,9 @@ export function* buildTiles(
   bounds: Bounds,
   onProgress: (completedFraction: number) => void,
 ): Generator<Tile> {
-  if (features.length === 0) {
-    return;
-  }
-  const findTileFeatures = createFeatureFinder(features);
+  const findFeatures = createSpatialIndex(features, ({ geometry }) =>
+    getBounds(listPositions(geometry)),
+  );
   const indexesByZoom: (GeoJSONVT | undefined)[] = [];
 
   const addresses = [...listTileAddresses(bounds)];
@@ -41,7 +40,7 @@ export function* buildTiles(
     // The order is depth first, so the remaining indexes are those of the tile's ancestors.
     indexesByZoom.splice(zoom);
     indexesByZoom.push(
-      band && createTileIndex(findTileFeatures(address), band),
+      band && createTileIndex(findFeatures(getBufferedBounds(address)), band),
     );
 
     const tileFeatures = indexesByZoom.flatMap(
@@ -69,22 +68,14 @@ function createTileIndex(
   );
 }
 
-function createFeatureFinder(
-  features: MapFeature[],
-): (address: TileAddress) => MapFeature[] {
-  const spatialIndex = new Flatbush(features.length);
-  for (const { geometry } of features) {
-    const { west, south, east, north } = getBounds(listPositions(geometry));
-    spatialIndex.add(west, south, east, north);
-  }
-  spatialIndex.finish();
-
-  return address => {
-    const { west, south, east, north } = getTileBounds(address);
-    // A road just outside the tile is wide enough to be drawn inside it.
-    const margin = (east - west) / 64;
-    return spatialIndex
-      .search(west - margin, south - margin, east + margin, north + margin)
-      .map(index => features[index]!);
+/** A road just outside a tile is wide enough to be drawn inside it. */
+function getBufferedBounds(address: TileAddress): Bounds {
+  const { west, south, east, north } = getTileBounds(address);
+  const margin = (east - west) / 64;
+  return {
+    west: west - margin,
+    south: south - margin,
+    east: east + margin,
+    north: north + margin,
   };
 }

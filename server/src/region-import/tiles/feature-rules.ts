@@ -4,7 +4,7 @@ import type {
 } from '../../modules/tiles/tile.types.ts';
 import type { OsmTags } from '../osm/osm.types.ts';
 
-export interface FeatureRule<Layer extends TileLayer = TileLayer> {
+interface FeatureRule<Layer extends TileLayer = TileLayer> {
   kind: KindsByLayer[Layer];
   minZoom: number;
   /** The rule applies when the value of any one of these keys matches its pattern. */

@@ -1,9 +1,10 @@
 import { bboxClip } from '@turf/bbox-clip';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { getBoundsRing } from '../../modules/regions/bounds-ring.ts';
+import { getBoundsRing } from '../../modules/regions/bounds.ts';
 import type { Bounds } from '../../modules/regions/region.types.ts';
 import {
   getRepresentativePosition,
+  isClockwise,
   isInsideBounds,
   isRing,
 } from '../osm/geometry.ts';
@@ -114,18 +115,6 @@ function extendToPerimeter(chain: Position[], bounds: Bounds): Position[] {
     ...chain,
     projectOntoPerimeter(chain.at(-1)!, bounds).position,
   ];
-}
-
-/** The shoelace formula. */
-function isClockwise(ring: Ring): boolean {
-  const signedArea = ring
-    .slice(1)
-    .reduce(
-      (sum, [lng, lat], index) =>
-        sum + (lng - ring[index]![0]) * (lat + ring[index]![1]),
-      0,
-    );
-  return signedArea > 0;
 }
 
 /** An incomplete or reversed coastline can enclose land. Roads show where it did. */

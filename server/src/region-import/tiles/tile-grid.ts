@@ -1,3 +1,4 @@
+import { hasOverlap } from '../../modules/regions/bounds.ts';
 import type { Bounds } from '../../modules/regions/region.types.ts';
 import {
   MAX_TILE_ZOOM,
@@ -24,13 +25,7 @@ export function* listTileAddresses(
   bounds: Bounds,
   root: TileAddress = { zoom: 0, x: 0, y: 0 },
 ): Generator<TileAddress> {
-  const { west, south, east, north } = getTileBounds(root);
-  const isOutside =
-    west > bounds.east ||
-    east < bounds.west ||
-    south > bounds.north ||
-    north < bounds.south;
-  if (isOutside || root.zoom > MAX_TILE_ZOOM) {
+  if (root.zoom > MAX_TILE_ZOOM || !hasOverlap(getTileBounds(root), bounds)) {
     return;
   }
   yield root;

@@ -1,7 +1,15 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+  vi,
+} from 'vitest';
 import { encodeOsmPbf } from '../../../../dev/sample-town/osm-pbf-encoder.ts';
 import { createFakeClock } from '../../../../test/support/fake-clock.ts';
 import { buildTestApp } from '../../../../test/support/test-app.ts';
@@ -21,11 +29,8 @@ import type { OsmElement } from '../../../region-import/osm/osm.types.ts';
 import { getLocation } from '../../../../test/support/place.factory.ts';
 import { getRegionDirectory } from '../../regions/region-directory.ts';
 import type { RouteRequest } from '../route-planner.ts';
-import {
-  buildValhallaQuery,
-  createValhallaRoutePlanner,
-  findActor,
-} from '../valhalla-route-planner.ts';
+import { buildValhallaQuery, getActor } from '../valhalla-actor.ts';
+import { createValhallaRoutePlanner } from '../valhalla-route-planner.ts';
 
 // A square block with sides of 1 km, and 2 km to its east a street that connects to nothing.
 const NODE_OFFSETS = [
@@ -155,17 +160,48 @@ describe('a route', () => {
   });
 
   it('keeps to the right in an extract without a country boundary', async () => {
-    const actor = findActor(
+    const actor = getActor(
       getRegionDirectory(settings.DATA_DIRECTORY, regionId),
     );
 
-    const reply = await actor?.route({
+    const reply = await actor.route({
       ...buildValhallaQuery({ mode: 'taxi', ...WEST_TO_EAST }),
       format: 'osrm',
       directions_type: 'maneuvers',
     });
 
-    expect(reply?.routes[0].legs[0].steps[0].driving_side).toBe('right');
+    expect(reply.routes[0].legs[0].steps[0].driving_side).toBe('right');
+  });
+
+  it('is computed once for each request while the region is unchanged', async () => {
+    const routePlanner = createValhallaRoutePlanner(
+      await createTestContext({ settings }),
+    );
+    const routeSpy = vi.spyOn(
+      getActor(getRegionDirectory(settings.DATA_DIRECTORY, regionId)),
+      'route',
+    );
+    onTestFinished(() => routeSpy.mockRestore());
+
+    await routePlanner.planRoute({ mode: 'taxi', ...WEST_TO_EAST });
+    await routePlanner.planRoute({ mode: 'walk', ...WEST_TO_EAST });
+
+    expect(routeSpy).toHaveBeenCalledTimes(2);
+  });
+
+  it('does not use a graph that remains on disk after its region is deleted', async () => {
+    const context = await createTestContext({
+      settings: { DATA_DIRECTORY: path.join(rootDirectory, 'deleted') },
+    });
+    const routePlanner = createValhallaRoutePlanner(context);
+    await importBlock(context.config, '-1');
+    await routePlanner.planRoute({ mode: 'taxi', ...WEST_TO_EAST });
+
+    await context.database.deleteFrom('regions').execute();
+
+    expect(
+      await routePlanner.planRoute({ mode: 'taxi', ...WEST_TO_EAST }),
+    ).toMatchObject({ routeGeometry: [] });
   });
 
   it('follows a replacement of the region without a restart', async () => {

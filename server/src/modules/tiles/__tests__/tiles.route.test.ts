@@ -136,15 +136,15 @@ describe('GET /map/tiles/:zoom/:x/:y', () => {
     expect((await app.inject(TILE_PATH)).rawPayload).toEqual(TILE.gzipData);
   });
 
-  it('returns a compressed tile that any page may load and cache', async () => {
+  it.each([
+    ['content-type', 'application/vnd.mapbox-vector-tile'],
+    ['content-encoding', 'gzip'],
+    ['cache-control', 'public, max-age=2592000, immutable'],
+    ['access-control-allow-origin', '*'],
+  ])('sets %s to %s', async (header, expected) => {
     const { app } = await buildAppWithRegion();
 
-    expect((await app.inject(TILE_PATH)).headers).toMatchObject({
-      'content-type': 'application/vnd.mapbox-vector-tile',
-      'content-encoding': 'gzip',
-      'cache-control': expect.stringContaining('immutable'),
-      'access-control-allow-origin': '*',
-    });
+    expect((await app.inject(TILE_PATH)).headers[header]).toBe(expected);
   });
 
   it('answers 204 for a tile with no content', async () => {

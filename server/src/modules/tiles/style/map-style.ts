@@ -2,7 +2,7 @@ import type {
   SourceSpecification,
   StyleSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { getBoundsRing } from '../../regions/bounds-ring.ts';
+import { getBoundsRing } from '../../regions/bounds.ts';
 import type { Bounds, Region } from '../../regions/region.types.ts';
 import { MAX_TILE_ZOOM } from '../tile.types.ts';
 import { TILE_SOURCE } from './expressions.ts';

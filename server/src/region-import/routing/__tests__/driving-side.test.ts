@@ -34,6 +34,12 @@ describe('hasRightHandTraffic', () => {
     ).toBe(false);
   });
 
+  it('ignores a straight section of a roundabout', () => {
+    expect(
+      hasRightHandTraffic([CLOCKWISE_ARC, createLine(TAGS, [10, 0], [0, -10])]),
+    ).toBe(false);
+  });
+
   it('is true without roundabouts', () => {
     expect(hasRightHandTraffic([])).toBe(true);
   });

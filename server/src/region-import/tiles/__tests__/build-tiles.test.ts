@@ -3,7 +3,7 @@ import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import { describe, expect, it } from 'vitest';
 import { parsePositions } from '../../../../test/support/extract.factory.ts';
-import { getBoundsRing } from '../../../modules/regions/bounds-ring.ts';
+import { getBoundsRing } from '../../../modules/regions/bounds.ts';
 import type { OsmGeometry, OsmTags } from '../../osm/osm.types.ts';
 import { buildTiles } from '../build-tiles.ts';
 import { createMapFeatures } from '../map-features.ts';

@@ -20,14 +20,14 @@ function renderSea(coastlines: string[], streets: string[] = []) {
       ...streets.map(line => createLine({ highway: 'residential' }, line)),
     ],
   });
-  const cellCentres = [0.5, 1.5, 2.5, 3.5];
+  const cellCenters = [0.5, 1.5, 2.5, 3.5];
   const renderCell = (lng: number, lat: number) =>
     booleanPointInPolygon([lng, lat], { type: 'MultiPolygon', coordinates })
       ? '~'
       : '#';
-  return cellCentres
+  return cellCenters
     .toReversed()
-    .map(lat => cellCentres.map(lng => renderCell(lng, lat)).join(''))
+    .map(lat => cellCenters.map(lng => renderCell(lng, lat)).join(''))
     .join(' ');
 }
 
