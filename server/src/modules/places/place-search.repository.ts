@@ -47,11 +47,11 @@ function findCandidates(
     .execute();
 }
 
-function matchName(terms: string): RawBuilder<boolean> {
+function buildNameMatch(terms: string): RawBuilder<boolean> {
   return sql`(name_terms @@ ${terms}::tsquery)`;
 }
 
-function matchAnyText(terms: string): RawBuilder<boolean> {
+function buildTextMatch(terms: string): RawBuilder<boolean> {
   return sql`all_terms @@ ${terms}::tsquery`;
 }
 
@@ -61,14 +61,14 @@ function buildTermScore({
   anyRequiredWord,
 }: TermQueries): RawBuilder<number> {
   return sql`case
-    when not ${matchName(anyRequiredWord)} then 0.4
-    when not ${matchName(allWords)} then 0.7
-    when not ${matchName(exactWords)} then 1
+    when not ${buildNameMatch(anyRequiredWord)} then 0.4
+    when not ${buildNameMatch(allWords)} then 0.7
+    when not ${buildNameMatch(exactWords)} then 1
     else 1.1
   end::float8 - length(search_names[1]) * 0.003::float8`;
 }
 
-/** The most promising named places and, for a query with a number, addresses. */
+/** The highest-scoring named places and, for a query with a number, addresses. */
 export async function findRegionCandidates(
   database: Database,
   terms: TermQueries,
@@ -79,15 +79,15 @@ export async function findRegionCandidates(
   const candidates = await Promise.all([
     findCandidates(database, {
       ...query,
-      conditions: [IS_NAMED_IN_REGION, matchAnyText(requiredWords)],
+      conditions: [IS_NAMED_IN_REGION, buildTextMatch(requiredWords)],
     }),
     anyNumber
       ? findCandidates(database, {
           ...query,
           conditions: [
             IS_ADDRESS,
-            matchAnyText(`${requiredWords} & (${anyNumber})`),
-            matchName(anyNumber),
+            buildTextMatch(`${requiredWords} & (${anyNumber})`),
+            buildNameMatch(anyNumber),
           ],
         })
       : [],
@@ -103,8 +103,8 @@ export function findTownCandidates(
   return findCandidates(database, {
     conditions: [
       IS_WORLD_TOWN,
-      matchAnyText(terms.allWords),
-      matchName(terms.anyRequiredWord),
+      buildTextMatch(terms.allWords),
+      buildNameMatch(terms.anyRequiredWord),
     ],
     textScore: buildTermScore(terms),
     referenceLocation,

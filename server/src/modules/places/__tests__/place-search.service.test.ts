@@ -36,6 +36,12 @@ beforeAll(async () => {
       { amenity: 'place_of_worship', name: "St Mary's Church" },
       [0, 5000],
     ),
+    createPoint({ railway: 'station', name: 'Northgate' }, [0, 7000]),
+    createLine(
+      { highway: 'primary', name: 'Kölner Straße' },
+      [0, 450],
+      [200, 450],
+    ),
     createPoint({ amenity: 'cafe', name: 'Кофейня' }, [0, 6000]),
     createLine(
       { highway: 'residential', name: 'Orchard Road' },
@@ -106,12 +112,45 @@ describe('matching', () => {
       '120 Orchard Rd, Eastwick EW9 4XY, United Kingdom',
       '120 Orchard Road',
     ],
+    ['a joined compound with a spelled umlaut', 'koelnerstr', 'Kölner Straße'],
+    ['a common term for the kind of place', 'train station', 'Northgate'],
+    ['"near me"', 'pharmacy near me', 'Wellings'],
+    [
+      'a name with a shortened link',
+      'Wellings https://maps.example/AbC12dE?g_st=share',
+      'Wellings',
+    ],
+    ['a flat before the address', 'Flat 1, 12 Orchard Road', '12 Orchard Road'],
+    ['a flat after the address', '12 Orchard Road Apt 1', '12 Orchard Road'],
+    ['a floor and door', 'Orchard Road 12 1º izq', '12 Orchard Road'],
+    [
+      'semicolons between the parts',
+      '12 Orchard Road; Eastwick; England',
+      '12 Orchard Road',
+    ],
+    [
+      'an addressee',
+      'Jo Bloggs\r\n12 Orchard Road\r\nEastwick',
+      '12 Orchard Road',
+    ],
+    ['an unmapped house name', 'Rose Cottage, Orchard Road', 'Orchard Road'],
+    ['two typos before the town', 'wellinkz, Eastwick', 'Wellings'],
   ])('accepts %s', async (_description, query, expectedLabel) => {
     expect((await searchLabels(query))[0]).toBe(expectedLabel);
   });
 
   it('offers the street when the house number is not mapped', async () => {
     expect((await searchLabels('77 orchard road'))[0]).toBe('Orchard Road');
+  });
+
+  it('does not read a digit of a postcode as the house number', async () => {
+    expect((await searchLabels('Orchard Road EW12 1XY'))[0]).toBe(
+      'Orchard Road',
+    );
+  });
+
+  it('does not list the streets of a town for an unknown name in that town', async () => {
+    expect(await searchLabels('zzyzx, Eastwick')).toEqual([]);
   });
 
   it('lists no addresses for a query without a number', async () => {
