@@ -1,8 +1,8 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import {
-  getTemplateBody,
   MESSAGE_WORDINGS,
+  PLACEHOLDER_PATTERN,
   type TemplateName,
 } from '../../src/domain/messages/wording.ts';
 import { PROVIDER_CREDENTIALS } from './provider-credentials.ts';
@@ -24,6 +24,16 @@ export interface WhatsAppStubMessage {
   parameters: string[];
   /** What the recipient reads. */
   text: string;
+}
+
+/** The body that an operator registers with Meta, which must not begin with a variable. */
+export function getTemplateBody(templateName: TemplateName): string {
+  let variableCount = 0;
+  const body = MESSAGE_WORDINGS[templateName].replace(
+    PLACEHOLDER_PATTERN,
+    () => `{{${++variableCount}}}`,
+  );
+  return `Waylight: ${body}`;
 }
 
 function parseRequest(
