@@ -1,6 +1,11 @@
 import type { FastifyRequest } from 'fastify';
 import { DatabaseError } from 'pg';
-import { type DestinationStream, type Logger, pino } from 'pino';
+import {
+  destination as createDestination,
+  type DestinationStream,
+  type Logger,
+  pino,
+} from 'pino';
 import { redactSensitiveText } from './domain/redaction.ts';
 
 /** The SQLSTATE class whose messages quote the rejected value. */
@@ -35,7 +40,8 @@ function serializeRequest(request: FastifyRequest): Record<string, unknown> {
 
 export function createLogger(
   level: string,
-  destination?: DestinationStream,
+  // An asynchronous destination retries its last flush forever if the log's reader has exited.
+  destination: DestinationStream = createDestination({ sync: true }),
 ): Logger {
   return pino(
     {

@@ -111,6 +111,13 @@ describe('on SIGTERM', () => {
     ).toEqual([{ status: 'sent' }, { status: 'sent' }]);
   });
 
+  it("stops cleanly although the log's reader has exited", async () => {
+    const [server] = (await startCluster(1)).servers;
+    server.closeOutput();
+
+    expect(await server.stopProcess('SIGTERM')).toBe(0);
+  });
+
   it('stops cleanly although clients have gone silent', async () => {
     const [server] = (await startCluster(1)).servers;
     await Promise.all(

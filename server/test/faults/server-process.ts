@@ -45,6 +45,7 @@ export async function spawnServer(settings: Record<string, unknown>) {
     exitCode,
     stopProcess,
     waitForOutput,
+    closeOutput: () => child.stdout.destroy(),
     wasSignalled: () => child.killed,
   };
 }
