@@ -8,7 +8,11 @@ import {
   skipToCheckIn,
   startJourney,
 } from '../support/journey-actions';
-import { captureJourneyState } from '../support/journey-screenshots';
+import {
+  captureJourneyState,
+  suspendRequests,
+} from '../support/journey-screenshots';
+import { captureState } from '../support/screenshots';
 
 const HISTORY_ROW = new RegExp(DESTINATION);
 
@@ -34,6 +38,12 @@ test('A walk with a check-in', async ({ page, phone, account }) => {
   await phone.update({ isOnline: false });
   await pressButton(page, HISTORY_ROW);
   await captureJourneyState(page, 'detail-offline', "You're offline");
+
+  await phone.update({ isOnline: true });
+  await suspendRequests(page, '**/journeys/*');
+  await pressButton(page, 'Retry');
+  await page.getByRole('progressbar').first().waitFor();
+  await captureState(page, 'detail-loading');
 });
 
 test('A ride with every other event, and its expiry', async ({

@@ -104,6 +104,9 @@ test('New Journey warnings', async ({ page, phone, account }) => {
   });
   await pressButton(page, 'Close');
   await planJourney(page);
+  await page
+    .getByText('Your location is only approximate')
+    .scrollIntoViewIfNeeded();
   await captureJourneyState(
     page,
     'new-journey-permissions',

@@ -58,6 +58,13 @@ test('name and privacy', async ({ page }) => {
   await captureState(page, 'settings-privacy');
 });
 
+test('Home place search', async ({ page }) => {
+  await pressButton(page, /Home place/);
+  await pressButton(page, 'Change Home place');
+  await expect(page.getByLabel('Search for a place')).toBeVisible();
+  await captureState(page, 'settings-home-place-search');
+});
+
 for (const [name, row] of [
   ['home-place', /Home place/],
   ['sign-out', 'Sign out'],

@@ -36,6 +36,13 @@ test('adding', async ({ page, phone, account }) => {
   await pressButton(page, 'Save');
   await expect(page.getByText('1 of 10 people')).toBeVisible();
   await captureState(page, 'people-added');
+
+  await pressButton(page, 'Add a person');
+  await page.getByLabel('Name', { exact: true }).fill('Joanna');
+  await page.getByLabel('Phone number').fill('+34 612 342 210');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('alert')).toContainText('already');
+  await captureState(page, 'people-add-duplicate');
 });
 
 test('list and editing', async ({ page, phone, account, devApi }) => {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/use-announcement.hook';
+import { useIsNarrow } from '../hooks/use-is-narrow.hook';
 import { radii, spacing, useTheme, type Tone } from '../theme';
 import { AppText } from './app-text.component';
 import { Icon, type IconName } from './icon.component';
@@ -24,6 +25,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const backgroundColor = useTheme().colors[`${tone}Tint`];
   const color = `${tone}Text` as const;
+  const isNarrow = useIsNarrow();
   const isAlert = tone === 'warning' || tone === 'danger';
   useAnnouncement(isAlert ? title : undefined);
   return (
@@ -52,10 +54,14 @@ export function Banner({
             onPress={() => action.onPress()}
             style={styles.action}
           >
-            <AppText variant="label" color={color} style={styles.actionLabel}>
+            <AppText
+              variant="label"
+              color={color}
+              style={[styles.actionLabel, isNarrow && styles.underlined]}
+            >
               {action.label}
             </AppText>
-            <Icon name="arrow-forward" size={16} color={color} />
+            {!isNarrow && <Icon name="arrow-forward" size={16} color={color} />}
           </Touchable>
         )}
       </View>
@@ -81,4 +87,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   actionLabel: { flexShrink: 1 },
+  underlined: { textDecorationLine: 'underline' },
 });

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsNarrow } from '../hooks/use-is-narrow.hook';
 import { spacing, type ColorName } from '../theme';
 import { AppText } from './app-text.component';
 import { Icon } from './icon.component';
 import { Touchable, type TouchableProps } from './touchable.component';
+
+/** Above this font scale few badges fit beside their text, so all stand below it. */
+const MAX_INLINE_BADGE_FONT_SCALE = 1.3;
 
 interface ListRowProps extends Pick<
   TouchableProps,
@@ -35,11 +38,13 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const isNarrow = useIsNarrow();
+  const isBadgeBelow =
+    useWindowDimensions().fontScale > MAX_INLINE_BADGE_FONT_SCALE;
   const content = (
     <>
       {leading}
       <View style={[styles.body, isNarrow && styles.wrappingBody]}>
-        <View style={styles.text}>
+        <View style={[styles.text, isBadgeBelow && styles.fullWidth]}>
           <AppText variant="headline" color={titleColor}>
             {title}
           </AppText>
@@ -90,6 +95,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
+  fullWidth: { width: '100%' },
   wrappingBody: { flexWrap: 'wrap' },
   text: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
 });

@@ -5,7 +5,7 @@ import type { MapScene } from './map-scene.ts';
 
 const SOURCE_ID = 'journey';
 const ROUTE_LAYER_ID = 'journey-route';
-const DESTINATION_MARKER_PX = 34;
+const MARKER_PX = 34;
 const COLORS = { route: '#1B9BD7', travelled: '#94A3B8' };
 
 /** Keeps longitudes within 180° of the first, so a line can cross the antimeridian. */
@@ -28,7 +28,17 @@ function createLine(coordinates: LatLng[], color: string): Feature {
   };
 }
 
+function createPoint({ lat, lng }: LatLng): Feature {
+  return {
+    type: 'Feature',
+    properties: {},
+    geometry: { type: 'Point', coordinates: [lng, lat] },
+  };
+}
+
 function createFeatures({
+  position,
+  isAlerting,
   destination,
   remainingRoute = [],
   travelledRoute = [],
@@ -38,22 +48,18 @@ function createFeatures({
     createLine(remainingRoute, COLORS.route),
   ];
   if (destination) {
-    features.push({
-      type: 'Feature',
-      properties: {},
-      geometry: {
-        type: 'Point',
-        coordinates: [destination.lng, destination.lat],
-      },
-    });
+    features.push(createPoint(destination));
+  }
+  if (position && !isAlerting) {
+    features.push(createPoint(position));
   }
   return { type: 'FeatureCollection', features };
 }
 
-/** A transparent symbol hides the labels that the destination marker would cover in part. */
+/** A transparent symbol hides the labels that a marker would cover in part. */
 function addLabelCollisionLayer(map: MapLibreMap): void {
-  const id = 'journey-destination';
-  map.addImage(id, new ImageData(DESTINATION_MARKER_PX, DESTINATION_MARKER_PX));
+  const id = 'journey-markers';
+  map.addImage(id, new ImageData(MARKER_PX, MARKER_PX));
   map.addLayer({
     id,
     type: 'symbol',

@@ -17,7 +17,7 @@ export const PERMISSION_STEPS = {
   location: {
     permissionNames: ['location', 'preciseLocation'],
     illustration: 'location',
-    title: 'Show your people where you are',
+    title: 'Show your people where\u00A0you\u00A0are',
     reason:
       'Your location is shared only during a journey, and only with the people you pick.',
     promptAnswer:

@@ -58,6 +58,20 @@ describe('search', () => {
     expect(await screen.findByText('Corner Shop')).toBeOnTheScreen();
   });
 
+  it('lists the nearest suggestion first', async () => {
+    app.server.setReply('POST /places/search', {
+      places: [
+        buildPlaceResult({ label: 'Far Park', distanceM: 800 }),
+        buildPlaceResult({ label: 'Near Park', distanceM: 60 }),
+      ],
+    });
+
+    await renderPicker();
+
+    const [firstLabel] = await screen.findAllByText(/^(Far|Near) Park$/);
+    expect(firstLabel).toHaveTextContent('Near Park');
+  });
+
   it('sends the trimmed query and only the coordinates of the fix', async () => {
     await renderPicker();
     await screen.findByText('Corner Shop');

@@ -22,7 +22,12 @@ export function PlaceSuggestions({
   onSelect,
   onOpenMap,
 }: PlaceSuggestionsProps): ReactElement {
-  const nearbyPlaces = search.data?.query === '' ? search.data.places : [];
+  const nearbyPlaces =
+    search.data?.query === ''
+      ? [...search.data.places].sort(
+          (first, second) => (first.distanceM ?? 0) - (second.distanceM ?? 0),
+        )
+      : [];
 
   return (
     <>

@@ -18,7 +18,7 @@ export function FirstJourneyBanner(): ReactElement | null {
       tone="success"
       icon="checkmark-circle"
       title="You're ready to go"
-      message="Nothing is sent or shared until you start a journey."
+      message="Nothing is sent until you start a journey."
       action={{
         label: 'Plan a journey',
         onPress: () => navigation.navigate('NewJourney'),

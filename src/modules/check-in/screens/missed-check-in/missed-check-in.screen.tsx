@@ -51,8 +51,9 @@ export function MissedCheckInScreen(): ReactElement | null {
         </>
       }
     >
+      {isUndelivered && <View style={styles.flexibleMargin} />}
       {!(isNarrow && isUndelivered) && (
-        <View style={[styles.centred, isUndelivered && styles.lowered]}>
+        <View style={styles.centred}>
           <IconCircle
             icon={alert.icon}
             tone={isUndelivered ? 'warning' : 'alert'}
@@ -74,7 +75,7 @@ export function MissedCheckInScreen(): ReactElement | null {
         </View>
       )}
       {isUndelivered && (
-        <View style={[styles.contactActions, styles.lowered]}>
+        <View style={[styles.contactActions, styles.flexibleMargin]}>
           <SmsButton kind="alert" />
           <CallButton />
         </View>
@@ -85,6 +86,6 @@ export function MissedCheckInScreen(): ReactElement | null {
 
 const styles = StyleSheet.create({
   centred: { alignSelf: 'center', paddingBottom: spacing.sm },
-  lowered: { marginTop: 'auto' },
+  flexibleMargin: { marginTop: 'auto' },
   contactActions: { gap: spacing.sm, paddingTop: spacing.md },
 });
