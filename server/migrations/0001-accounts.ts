@@ -13,7 +13,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
 
     create table sessions (
-      token_hash text primary key,
+      token_hash text collate "C" primary key,
       user_id uuid not null references users on delete cascade,
       created_at timestamptz not null
     );

@@ -13,7 +13,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       state text not null
         check (state in ('active', 'checkInPending', 'escalated', 'arrived', 'cancelled')),
       mode text not null check (mode in ('walk', 'rideHail', 'taxi', 'transit')),
-      share_token text not null unique,
+      -- The C collation compares bytes, which makes a token's index lookup cheaper.
+      share_token text collate "C" not null unique,
       time_zone text not null,
       destination_label text not null,
       -- Null once the journey's position data has expired.
@@ -78,7 +79,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       name text not null,
       phone_e164 text not null,
       channel text not null check (channel in ('whatsapp', 'sms')),
-      share_token text not null unique,
+      share_token text collate "C" not null unique,
       last_message_kind text not null default 'start',
       last_message_status text not null default 'queued',
       has_sms_fallback boolean not null default false,

@@ -1,4 +1,3 @@
-import { TypeBoxValidatorCompiler } from '@fastify/type-provider-typebox';
 import { fastifyWebsocket } from '@fastify/websocket';
 import {
   fastify,
@@ -34,6 +33,7 @@ import { jsonBodyPlugin } from './plugins/json-body.plugin.ts';
 import { openApiPlugin } from './plugins/openapi.plugin.ts';
 import { requestLimitPlugin } from './plugins/request-limit.plugin.ts';
 import { securityHeadersPlugin } from './plugins/security-headers.plugin.ts';
+import { compileValidator } from './schemas/validator-compiler.ts';
 import type { Services } from './services.ts';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
@@ -85,7 +85,7 @@ export async function buildApp(
     trustProxy: config.TRUSTED_PROXIES,
     frameworkErrors: sendError,
   });
-  app.setValidatorCompiler(TypeBoxValidatorCompiler);
+  app.setValidatorCompiler(compileValidator);
 
   // At the root, so that it also closes an upgrade request to any other route.
   await app.register(fastifyWebsocket, {

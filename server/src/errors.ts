@@ -26,7 +26,7 @@ const API_ERRORS = {
   internalError: [500, 'Something went wrong on our side. Try again.'],
 } as const satisfies Record<string, [number, string]>;
 
-export type ApiErrorCode = keyof typeof API_ERRORS;
+type ApiErrorCode = keyof typeof API_ERRORS;
 
 export const API_ERROR_CODES = Object.keys(API_ERRORS) as ApiErrorCode[];
 

@@ -3,7 +3,7 @@ import type { ServerContext } from './context.ts';
 /** A worker is unhealthy once its last successful run is this much overdue. */
 export const WORKER_STALL_TIMEOUT_MS = 15_000;
 
-export interface WorkerOptions {
+interface WorkerOptions {
   name: string;
   intervalMs: number;
   run(): Promise<unknown>;

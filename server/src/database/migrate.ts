@@ -14,7 +14,7 @@ export async function migrateDatabase(database: Database): Promise<void> {
     }),
   });
   const { error } = await migrator.migrateToLatest();
-  if (error instanceof Error) {
+  if (error) {
     throw error;
   }
 }

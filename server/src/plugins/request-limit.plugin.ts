@@ -2,6 +2,7 @@ import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import { fastifyPlugin } from 'fastify-plugin';
 import type { Config } from '../config.ts';
+import { MINUTE_MS } from '../domain/index.ts';
 import { ApiError } from '../errors.ts';
 
 /** Returns the client's IPv4 address or IPv6 /64 network. */
@@ -15,7 +16,13 @@ export const requestLimitPlugin = fastifyPlugin<{ config: Config }>(
   async (app, { config }) => {
     await app.register(rateLimit, {
       max: config.REQUESTS_PER_MINUTE,
-      timeWindow: 60_000,
+      timeWindow: MINUTE_MS,
+      // Only a 429 carries these headers.
+      addHeadersOnExceeding: {
+        'x-ratelimit-limit': false,
+        'x-ratelimit-remaining': false,
+        'x-ratelimit-reset': false,
+      },
       // Mobile carriers put many phones behind one address, so a private route
       // counts per bearer token.
       keyGenerator: request => request.tokenHash || getClientAddress(request),

@@ -20,7 +20,7 @@ interface Deadline {
   dueAt: Date;
 }
 
-export interface DeadlineChange extends JourneyChange {
+interface DeadlineChange extends JourneyChange {
   firedDeadline?: Deadline;
 }
 

@@ -2,7 +2,7 @@ import { addMilliseconds } from '../../clock.ts';
 import type { ServerContext } from '../../context.ts';
 import { SELFIE_RETENTION_MS } from '../../domain/index.ts';
 import { ApiError } from '../../errors.ts';
-import { generateToken } from '../../tokens.ts';
+import { generateToken, isToken } from '../../tokens.ts';
 import { changeJourney } from '../journeys/changes/change.service.ts';
 import {
   createChange,
@@ -16,7 +16,7 @@ import {
   hasMatchingJourney,
 } from '../journeys/journey.repository.ts';
 import type { JourneyStatus } from '../journeys/journey.schema.ts';
-import { getSelfieUrl, isLinkToken } from '../journeys/public-links.ts';
+import { getSelfieUrl } from '../journeys/public-links.ts';
 import { reencodeSelfie } from './selfie-image.ts';
 import {
   findSelfieImage,
@@ -40,13 +40,14 @@ export async function attachSelfie(
     if (isRetry) {
       return createChange(journey);
     }
-    if (!journey.selfieDeadlineAt) {
+    if (!journey.endedAt) {
       throw new ApiError(
         'selfieNotExpected',
-        journey.endedAt
-          ? undefined
-          : 'You can add a selfie once you have arrived.',
+        'You can add a selfie once you have arrived.',
       );
+    }
+    if (!journey.selfieDeadlineAt) {
+      throw new ApiError('selfieNotExpected');
     }
     const token = generateToken();
     const expiresAt = addMilliseconds(now, SELFIE_RETENTION_MS);
@@ -69,7 +70,7 @@ export async function getSelfieImage(
   token: string,
 ): Promise<Buffer> {
   const image =
-    isLinkToken(token) &&
+    isToken(token) &&
     (await findSelfieImage(database, token, clock.getCurrentTime()));
   if (!image) {
     throw new ApiError(

@@ -1,9 +1,9 @@
 import type { Pool } from 'pg';
-import type { Place } from '../../domain/index.ts';
 import {
   type BatchedStatement,
   createBatchedStatement,
-} from '../journeys/batched-statement.ts';
+} from '../../database/batched-statement.ts';
+import type { Place } from '../../domain/index.ts';
 import type { StoredJourney } from '../journeys/journey.repository.ts';
 
 export interface SharedJourney extends Pick<
@@ -49,9 +49,8 @@ const READ_SHARED_JOURNEYS_SQL = `
 export function createSharedJourneyStatement(
   pool: Pool,
 ): BatchedStatement<{ token: string }, SharedJourney> {
-  return createBatchedStatement(
-    pool,
-    'readSharedJourneys',
-    READ_SHARED_JOURNEYS_SQL,
-  );
+  return createBatchedStatement(pool, {
+    name: 'readSharedJourneys',
+    text: READ_SHARED_JOURNEYS_SQL,
+  });
 }

@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../context.ts';
 import { ApiError } from '../../errors.ts';
+import { isToken } from '../../tokens.ts';
 import { getRoutePolyline } from '../journeys/plans/route.repository.ts';
-import { isLinkToken } from '../journeys/public-links.ts';
 import {
   createSharedJourneyStatement,
   type SharedJourney,
@@ -25,7 +25,7 @@ export function createShareLinkService({
   function findSharedJourney(
     token: string,
   ): Promise<SharedJourney | undefined> | undefined {
-    return isLinkToken(token) ? readSharedJourney({ token }) : undefined;
+    return isToken(token) ? readSharedJourney({ token }) : undefined;
   }
 
   return {

@@ -100,12 +100,12 @@ export function buildJourney(
   };
 }
 
-export async function startJourney(
+async function createJourney(
   context: JourneyContext,
-  userId: string,
+  key: JourneyKey,
   input: StartJourneyRequest,
-): Promise<Journey> {
-  const key = { id: input.id ?? randomUUID(), userId };
+): Promise<void> {
+  const { userId } = key;
   const request = {
     ...input,
     timeZone: normalizeTimeZone(input.timeZone),
@@ -115,8 +115,11 @@ export async function startJourney(
 
   await commitChanges(context, async transaction => {
     await lockUser(transaction, userId);
-    const isRetry = await hasMatchingJourney(transaction, filterByKey(key));
-    if (isRetry) {
+    const isConcurrentRetry = await hasMatchingJourney(
+      transaction,
+      filterByKey(key),
+    );
+    if (isConcurrentRetry) {
       return [];
     }
     if (await hasOpenJourney(transaction, userId)) {
@@ -143,5 +146,17 @@ export async function startJourney(
       },
     ];
   });
+}
+
+/** A retry with the same `input.id` returns the stored journey, without routing again. */
+export async function startJourney(
+  context: JourneyContext,
+  userId: string,
+  input: StartJourneyRequest,
+): Promise<Journey> {
+  const key = { id: input.id ?? randomUUID(), userId };
+  if (!(await hasMatchingJourney(context.database, filterByKey(key)))) {
+    await createJourney(context, key, input);
+  }
   return getJourney(context, key);
 }

@@ -1,5 +1,5 @@
 import type { Database } from '../../../database/connection.ts';
-import { cancelQueuedMessages } from '../../messaging/outbox/outbox.repository.ts';
+import { deleteRecipientMessages } from '../../messaging/outbox/outbox.repository.ts';
 import {
   lockRecipientJourneys,
   markRecipientsRevoked,
@@ -19,5 +19,5 @@ export async function revokeRecipients(
     trustedPersonId,
     now,
   );
-  await cancelQueuedMessages(transaction, recipientIds);
+  await deleteRecipientMessages(transaction, recipientIds);
 }

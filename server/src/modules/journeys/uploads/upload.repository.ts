@@ -1,10 +1,10 @@
 import type { Pool } from 'pg';
-import type { Database } from '../../../database/connection.ts';
-import type { LocationPoint } from '../../../domain/index.ts';
 import {
   type BatchedStatement,
   createBatchedStatement,
-} from '../batched-statement.ts';
+} from '../../../database/batched-statement.ts';
+import type { Database } from '../../../database/connection.ts';
+import type { LocationPoint } from '../../../domain/index.ts';
 import type { StatusSource } from '../journey-status.ts';
 import type { StoredJourney } from '../journey.repository.ts';
 import type { PlannedJourney } from '../plans/plan-cache.ts';
@@ -91,16 +91,16 @@ const WRITE_UPLOADS_SQL = `
 
 export function createUploadStatements(pool: Pool): UploadStatements {
   return {
-    readJourney: createBatchedStatement(
-      pool,
-      'readJourneysForUpload',
-      READ_JOURNEYS_SQL,
-    ),
-    writeUpload: createBatchedStatement(
-      pool,
-      'writeUploads',
-      WRITE_UPLOADS_SQL,
-    ),
+    readJourney: createBatchedStatement(pool, {
+      name: 'readJourneysForUpload',
+      text: READ_JOURNEYS_SQL,
+    }),
+    writeUpload: createBatchedStatement(pool, {
+      name: 'writeUploads',
+      text: WRITE_UPLOADS_SQL,
+      // The uploads of one read arrive here together.
+      batchTimeoutMs: 0,
+    }),
   };
 }
 

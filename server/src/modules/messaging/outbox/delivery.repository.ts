@@ -62,7 +62,7 @@ export async function saveDeliveryStates(
       id uuid, channel text, status text, "providerId" text, error text, "attemptCount" integer,
       "isLeased" boolean, "nextAttemptAt" timestamptz, "deliveryDeadlineAt" timestamptz
     )
-    where message.id = state.id
+    where message.id = state.id and message.id = any(${states.map(({ id }) => id)})
   `.execute(transaction);
 }
 
@@ -86,7 +86,7 @@ export async function moveUnsentMessagesToSms(
     .execute();
 }
 
-export function findOverdueAlerts(
+export function listUndeliveredAlerts(
   database: Database,
   now: Date,
   limit: number,

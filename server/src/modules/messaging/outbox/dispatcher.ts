@@ -4,7 +4,7 @@ import type { ServerContext } from '../../../context.ts';
 import { createWorker, type Worker } from '../../../worker.ts';
 import { type Channel, CHANNELS } from '../../../domain/index.ts';
 import type { AttemptSend } from '../send-attempt.ts';
-import { findOverdueAlerts } from './delivery.repository.ts';
+import { listUndeliveredAlerts } from './delivery.repository.ts';
 import { saveDeliveryReports } from './delivery.service.ts';
 import { type ClaimedMessage, claimMessages } from './outbox.repository.ts';
 import type { DeliveryOutcome, DeliveryReport } from './outbox.types.ts';
@@ -13,7 +13,7 @@ export const MAX_SENDS_PER_CHANNEL = 200;
 /** A lease lasts this much longer than the provider timeout. */
 const LEASE_MARGIN_MS = 4000;
 const POLL_INTERVAL_MS = 250;
-const OVERDUE_BATCH_SIZE = 500;
+const MAX_TIMEOUT_REPORTS_PER_RUN = 500;
 
 interface Dispatcher extends Worker {
   /** Resolves once every due message has been attempted and its result stored. */
@@ -45,14 +45,14 @@ async function dispatchMessage(
     : result;
 }
 
-async function listOverdueReports({
+async function listDeliveryTimeoutReports({
   database,
   clock,
 }: ServerContext): Promise<DeliveryReport[]> {
-  const alerts = await findOverdueAlerts(
+  const alerts = await listUndeliveredAlerts(
     database,
     clock.getCurrentTime(),
-    OVERDUE_BATCH_SIZE,
+    MAX_TIMEOUT_REPORTS_PER_RUN,
   );
   return alerts.map(({ id }) => ({
     messageId: id,
@@ -89,7 +89,7 @@ async function claimUpToCapacity(
 }
 
 /**
- * Stores the reports of finished attempts and of overdue alerts, and returns
+ * Stores the reports of finished attempts and of undelivered alerts, and returns
  * their count. A lease leaves `leases` only after the commit, so a database
  * failure delays its report and does not repeat its message.
  */
@@ -97,11 +97,11 @@ async function flushReports(
   context: ServerContext,
   leases: Set<Lease>,
 ): Promise<number> {
-  const overdueReports = await listOverdueReports(context);
+  const timeoutReports = await listDeliveryTimeoutReports(context);
   const finishedLeases = [...leases].filter(lease => lease.report);
   const reports = [
     ...finishedLeases.flatMap(lease => lease.report ?? []),
-    ...overdueReports,
+    ...timeoutReports,
   ];
   await saveDeliveryReports(context, reports);
   finishedLeases.forEach(lease => leases.delete(lease));

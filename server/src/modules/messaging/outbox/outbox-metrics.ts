@@ -1,5 +1,6 @@
 import { Gauge } from 'prom-client';
 import type { ServerContext } from '../../../context.ts';
+import { SECOND_MS } from '../../../domain/index.ts';
 import { findOldestUnsentAlertTime } from './outbox.repository.ts';
 
 export function registerUnsentAlertGauge({
@@ -17,7 +18,8 @@ export function registerUnsentAlertGauge({
         const createdAt = await findOldestUnsentAlertTime(database);
         this.set(
           createdAt
-            ? (clock.getCurrentTime().getTime() - createdAt.getTime()) / 1000
+            ? (clock.getCurrentTime().getTime() - createdAt.getTime()) /
+                SECOND_MS
             : 0,
         );
       } catch (error) {

@@ -97,7 +97,7 @@ export async function cancelUnsentResolutions(
 }
 
 /** Also deletes sent messages, so that none of them can still fall back to SMS. */
-export async function cancelQueuedMessages(
+export async function deleteRecipientMessages(
   database: Database,
   recipientIds: string[],
 ): Promise<void> {

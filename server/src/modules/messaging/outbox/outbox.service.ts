@@ -15,7 +15,7 @@ import { updateLastMessages } from './recipient-status.repository.ts';
 
 const WHATSAPP_ALERT_DELIVERY_TIMEOUT_MS = 30_000;
 
-export interface NewMessage {
+interface NewMessage {
   journeyId: string;
   recipientId: string;
   phoneE164: string;
@@ -30,6 +30,42 @@ function isRequestForHelp(content: MessageContent): boolean {
     content.kind === 'alert' ||
     (content.kind === 'ended' && content.hasUnresolvedAlert)
   );
+}
+
+/** Shows each of `lastMessages` as queued, and returns the ids of the recipients with an SMS fallback. */
+async function markMessagesQueued(
+  transaction: Database,
+  lastMessages: NewMessage[],
+): Promise<Set<string>> {
+  const recipients = await updateLastMessages(
+    transaction,
+    lastMessages.map(({ recipientId, content }) => ({
+      recipientId,
+      kind: content.kind,
+      status: 'queued',
+    })),
+  );
+  return new Set(
+    recipients.filter(row => row.hasSmsFallback).map(row => row.id),
+  );
+}
+
+function buildMessageRow(
+  { journeyId, recipientId, phoneE164, channel, content }: NewMessage,
+  options: { hasSmsFallback: boolean; isSuperseded: boolean; deadlineAt: Date },
+): NewMessageRow {
+  const activeChannel = options.hasSmsFallback ? 'sms' : channel;
+  const hasDeadline = activeChannel === 'whatsapp' && isRequestForHelp(content);
+  return {
+    journeyId,
+    recipientId,
+    phoneE164,
+    channel: activeChannel,
+    kind: content.kind,
+    ...renderMessage(content),
+    isSuperseded: options.isSuperseded,
+    deliveryDeadlineAt: hasDeadline ? options.deadlineAt : null,
+  };
 }
 
 /**
@@ -47,18 +83,9 @@ export async function enqueueMessages(
   const lastMessages = new Map(
     messages.map(message => [message.recipientId, message]),
   );
-  const recipients = await updateLastMessages(
-    transaction,
-    [...lastMessages].map(([recipientId, { content }]) => ({
-      recipientId,
-      kind: content.kind,
-      status: 'queued',
-    })),
-  );
-  const fallbackRecipientIds = new Set(
-    recipients.filter(row => row.hasSmsFallback).map(row => row.id),
-  );
-
+  const fallbackRecipientIds = await markMessagesQueued(transaction, [
+    ...lastMessages.values(),
+  ]);
   const supersededMessages = await supersedeMessages(transaction, [
     ...lastMessages.keys(),
   ]);
@@ -77,24 +104,12 @@ export async function enqueueMessages(
     );
   }
 
-  const rows = messages.map((message): NewMessageRow => {
-    const { journeyId, recipientId, phoneE164, content } = message;
-    const channel = fallbackRecipientIds.has(recipientId)
-      ? 'sms'
-      : message.channel;
-    const hasDeadline = channel === 'whatsapp' && isRequestForHelp(content);
-    return {
-      journeyId,
-      recipientId,
-      phoneE164,
-      channel,
-      kind: content.kind,
-      ...renderMessage(content),
-      isSuperseded: lastMessages.get(recipientId) !== message,
-      deliveryDeadlineAt: hasDeadline
-        ? (inheritedDeadlines.get(recipientId) ?? newDeadline)
-        : null,
-    };
-  });
+  const rows = messages.map(message =>
+    buildMessageRow(message, {
+      hasSmsFallback: fallbackRecipientIds.has(message.recipientId),
+      isSuperseded: lastMessages.get(message.recipientId) !== message,
+      deadlineAt: inheritedDeadlines.get(message.recipientId) ?? newDeadline,
+    }),
+  );
   await insertMessages(transaction, rows, now);
 }

@@ -16,7 +16,8 @@ export async function updateLastMessages(
     set last_message_kind = message.kind, last_message_status = message.status
     from json_to_recordset(${JSON.stringify(messages)})
       as message ("recipientId" uuid, kind text, status text)
-    where id = message."recipientId"
+    -- The planner cannot count the rows of a JSON array; the list of ids keeps it on the index.
+    where id = message."recipientId" and id = any(${messages.map(({ recipientId }) => recipientId)})
     returning id, has_sms_fallback
   `.execute(transaction);
   return rows;

@@ -10,7 +10,7 @@ import {
 } from '../../../../../test/support/whatsapp-stub.ts';
 import { DAY_MS } from '../../../../domain/index.ts';
 import {
-  cancelQueuedMessages,
+  deleteRecipientMessages,
   deleteExpiredMessages,
 } from '../outbox.repository.ts';
 
@@ -75,7 +75,7 @@ describe.each(['journeys', 'users'] as const)(
   },
 );
 
-describe('cancelQueuedMessages', () => {
+describe('deleteRecipientMessages', () => {
   it("cancels only the given recipients' messages", async () => {
     const { context, messaging, kannel, createRecipient } =
       await buildMessagingApp();
@@ -86,7 +86,7 @@ describe('cancelQueuedMessages', () => {
     await revoked.enqueueMessages('alert');
     await remaining.enqueueMessages('alert');
 
-    await cancelQueuedMessages(context.database, [revoked.id]);
+    await deleteRecipientMessages(context.database, [revoked.id]);
     await messaging.drain();
 
     expect(kannel.messages).toMatchObject([{ to: remaining.phoneE164 }]);
@@ -98,7 +98,7 @@ describe('cancelQueuedMessages', () => {
     const recipient = await createRecipient('whatsapp');
     await recipient.sendMessages('alert');
 
-    await cancelQueuedMessages(context.database, [recipient.id]);
+    await deleteRecipientMessages(context.database, [recipient.id]);
     await advanceTime(30_000);
 
     expect(kannel.messages).toEqual([]);

@@ -1,9 +1,16 @@
 import DataLoader from 'dataloader';
 import type { Pool } from 'pg';
 
-/** The longest time that a request waits for its batch to fill. */
-const BATCH_TIMEOUT_MS = 20;
-const MAX_REQUESTS_PER_BATCH = 32;
+const DEFAULT_BATCH_TIMEOUT_MS = 50;
+const MAX_REQUESTS_PER_BATCH = 100;
+
+interface BatchedStatementOptions {
+  name: string;
+  /** Receives the requests as a JSON array in `$1`, each with an added `index`, and returns at most one row per `index`. */
+  text: string;
+  /** The longest time that a request waits for its batch to fill. */
+  batchTimeoutMs?: number;
+}
 
 export type BatchedStatement<Request, Row> = (
   request: Request,
@@ -14,17 +21,14 @@ interface BatchScheduler {
   countRequest(): void;
 }
 
-/** Dispatches a batch when it is full or its timeout has passed. */
-function createBatchScheduler(): BatchScheduler {
+/** Dispatches a batch when it is full or `timeoutMs` has passed. */
+function createBatchScheduler(timeoutMs: number): BatchScheduler {
   let requestCount = 0;
   let flushBatch: (() => void) | undefined;
   return {
     scheduleBatch(dispatchBatch) {
       // After a batch of one the server is nearly idle, and waiting would only add latency.
-      const timer = setTimeout(
-        dispatchBatch,
-        requestCount > 1 ? BATCH_TIMEOUT_MS : 0,
-      );
+      const timer = setTimeout(dispatchBatch, requestCount > 1 ? timeoutMs : 0);
       requestCount = 0;
       flushBatch = () => {
         clearTimeout(timer);
@@ -40,16 +44,19 @@ function createBatchScheduler(): BatchScheduler {
   };
 }
 
-/**
- * Runs concurrent requests as one prepared statement, since a round trip costs
- * more CPU than a row does. `text` receives the requests as a JSON array in `$1`,
- * each with an added `index`, and returns at most one row per `index`.
- */
+/** Runs concurrent requests as one prepared statement, since a round trip costs more CPU than a row does. */
 export function createBatchedStatement<
   Request extends object,
   Row extends object,
->(pool: Pool, name: string, text: string): BatchedStatement<Request, Row> {
-  const { scheduleBatch, countRequest } = createBatchScheduler();
+>(
+  pool: Pool,
+  {
+    name,
+    text,
+    batchTimeoutMs = DEFAULT_BATCH_TIMEOUT_MS,
+  }: BatchedStatementOptions,
+): BatchedStatement<Request, Row> {
+  const { scheduleBatch, countRequest } = createBatchScheduler(batchTimeoutMs);
   const loader = new DataLoader<Request, Row | undefined>(
     async requests => {
       const values = [
