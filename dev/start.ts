@@ -38,13 +38,12 @@ async function startDevelopment(): Promise<void> {
   const previewPort = await requireFreePort('PREVIEW_PORT', 5173);
   process.env.VITE_API_URL = `http://localhost:${serverPort}`;
 
-  // The first start imports the region, and the preview cannot load until then.
-  const waitForServer = `wait-on tcp:127.0.0.1:${serverPort}`;
+  // In this order, a failure of the server is the only output, and the preview's address comes last.
   const { result } = concurrently(
     [
       'npm run --silent dev --prefix server',
-      `${waitForServer} && react-native start --port ${metroPort} --no-interactive`,
-      `${waitForServer} && echo Preview: http://localhost:${previewPort} && vite dev dev --port ${previewPort} --logLevel warn`,
+      `wait-on tcp:127.0.0.1:${serverPort} && react-native start --port ${metroPort} --no-interactive`,
+      `wait-on tcp:127.0.0.1:${metroPort} && echo Preview: http://localhost:${previewPort} && vite dev dev --port ${previewPort} --logLevel warn`,
     ],
     { raw: true, killOthersOn: ['failure', 'success'] },
   );

@@ -17,7 +17,7 @@ const workletsPlugin: Plugin = {
       const result = await transformAsync(code, {
         filename,
         configFile: false,
-        parserOpts: { plugins: ['jsx'] },
+        parserOpts: { plugins: ['jsx', 'typescript'] },
         plugins: [
           [
             'react-native-worklets/plugin',
@@ -30,9 +30,15 @@ const workletsPlugin: Plugin = {
   },
 };
 
+/** `rnw` defines `global` as `window`, which the map's web worker does not have. */
+const workerGlobalPlugin: Plugin = {
+  name: 'worker-global',
+  config: () => ({ define: { global: 'globalThis' } }),
+};
+
 export default defineConfig({
   root: import.meta.dirname,
-  plugins: [rnw(), workletsPlugin],
+  plugins: [rnw(), workerGlobalPlugin, workletsPlugin],
   optimizeDeps: { rolldownOptions: { plugins: [workletsPlugin] } },
   clearScreen: false,
   server: { host: '127.0.0.1', strictPort: true },

@@ -11,7 +11,10 @@ import { createFix, type SimulatedJourney, simulateMovement } from './movement';
 import type { SimulatorStore } from './simulator.store';
 
 /** The interval of location updates on a phone. */
-const MAX_STEP_S = 5;
+const FIX_INTERVAL_S = 5;
+/** Each step costs requests and a render, so a fast clock takes longer steps. */
+const FAST_STEPS_PER_SECOND = 3;
+const MAX_FAST_STEP_S = 30;
 
 export interface Simulator {
   store: SimulatorStore;
@@ -23,6 +26,14 @@ export interface Simulator {
   skipTime(durationS: number): Promise<void>;
   /** Simulates one real second at the selected clock speed. */
   simulateSecond(): Promise<void>;
+}
+
+function splitDuration(durationS: number, maxStepS: number): number[] {
+  const stepsS = [];
+  for (let remainingS = durationS; remainingS > 0; remainingS -= maxStepS) {
+    stepsS.push(Math.min(remainingS, maxStepS));
+  }
+  return stepsS;
 }
 
 export async function createSimulator(
@@ -60,17 +71,24 @@ export async function createSimulator(
     });
   }
 
-  async function skipTime(
-    durationS: number,
-    shouldContinue = (): boolean => true,
-  ): Promise<void> {
-    for (
-      let remainingS = durationS;
-      remainingS > 0 && shouldContinue();
-      remainingS -= MAX_STEP_S
-    ) {
-      const stepS = Math.min(remainingS, MAX_STEP_S);
+  async function skipTime(durationS: number): Promise<void> {
+    for (const stepS of splitDuration(durationS, FIX_INTERVAL_S)) {
       await runStep(stepS, stepS);
+    }
+  }
+
+  async function simulateSecond(): Promise<void> {
+    await runStep(1, 0);
+    const skippedS = store.getState().clockSpeed - 1;
+    const maxStepS = Math.min(
+      skippedS / FAST_STEPS_PER_SECOND,
+      MAX_FAST_STEP_S,
+    );
+    for (const stepS of splitDuration(skippedS, Math.ceil(maxStepS))) {
+      // A ring or the end of the journey resets the speed.
+      if (store.getState().clockSpeed > 1) {
+        await runStep(stepS, stepS);
+      }
     }
   }
 
@@ -83,12 +101,6 @@ export async function createSimulator(
       getTimeMs: () => Date.now() + clockOffsetMs,
       onTick: ticks.subscribe,
     },
-    async simulateSecond() {
-      await runStep(1, 0);
-      await skipTime(
-        store.getState().clockSpeed - 1,
-        () => store.getState().clockSpeed > 1,
-      );
-    },
+    simulateSecond,
   };
 }
