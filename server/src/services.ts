@@ -1,13 +1,5 @@
 import type { ServerContext } from './context.ts';
 import {
-  type AuthService,
-  createAuthService,
-} from './modules/auth/auth.service.ts';
-import {
-  createHealthService,
-  type HealthService,
-} from './modules/health/health.service.ts';
-import {
   createJourneyContext,
   type JourneyContext,
 } from './modules/journeys/journey-context.ts';
@@ -30,14 +22,6 @@ import {
   createShareLinkService,
   type ShareLinkService,
 } from './modules/share-links/share-link.service.ts';
-import {
-  createTrustedPersonService,
-  type TrustedPersonService,
-} from './modules/trusted-people/trusted-person.service.ts';
-import {
-  createUserService,
-  type UserService,
-} from './modules/users/user.service.ts';
 import type { Worker } from './worker.ts';
 
 /** What an entry point passes in: real in production, fake in development and tests. */
@@ -49,15 +33,11 @@ export interface Gateways {
 
 export interface Services extends Gateways {
   context: ServerContext;
-  authService: AuthService;
-  healthService: HealthService;
   journeyContext: JourneyContext;
   messaging: Messaging;
   monitor: Monitor;
   retention: Retention;
   shareLinkService: ShareLinkService;
-  trustedPersonService: TrustedPersonService;
-  userService: UserService;
   /** In stop order: each may still hand work to the ones after it. */
   workers: Pick<Worker, 'start' | 'stop'>[];
 }
@@ -80,15 +60,11 @@ export function createServices(
   return {
     ...gateways,
     context,
-    authService: createAuthService(context, messaging),
-    healthService: createHealthService(context.pool, { monitor, dispatcher }),
     journeyContext,
     messaging,
     monitor,
     retention,
     shareLinkService: createShareLinkService(context),
-    trustedPersonService: createTrustedPersonService(context),
-    userService: createUserService(context),
     workers: [retention, monitor, dispatcher, pushGateway],
   };
 }

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { requestSignInCode } from '../../src/modules/auth/auth.service.ts';
 import { buildStartRequest } from '../support/journey.factory.ts';
 import { buildPeerApp, buildTestApp } from '../support/test-app.ts';
 import {
@@ -35,7 +36,12 @@ describe('30 parallel requests to two instances', () => {
   it('get 5 code tries', async () => {
     const testApp = await buildTestApp();
     const phoneNumber = generatePhoneNumber();
-    await testApp.services.authService.requestCode(phoneNumber, '127.0.0.1');
+    await requestSignInCode(
+      testApp,
+      testApp.services.messaging,
+      phoneNumber,
+      '127.0.0.1',
+    );
 
     const replyCounts = await postInParallel(testApp, {
       url: '/auth/verify',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { requestSignInCode } from '../../src/modules/auth/auth.service.ts';
 import { REGULAR_FONT } from '../../src/modules/tiles/style/fonts.ts';
 import {
   buildStartRequest,
@@ -75,7 +76,12 @@ async function createSentMessageId(testApp: TestApp) {
 const ACCOUNT_FACTORIES: Record<string, InputFactory> = {
   requestSignInCode: () => ({ body: { phoneNumber: PHONE_NUMBER } }),
   async verifySignInCode({ services, messageSender }) {
-    await services.authService.requestCode(PHONE_NUMBER, '127.0.0.1');
+    await requestSignInCode(
+      services.context,
+      services.messaging,
+      PHONE_NUMBER,
+      '127.0.0.1',
+    );
     await services.messaging.drain();
     const code = messageSender.messages.at(-1).text.slice(0, 6);
     return { body: { phoneNumber: PHONE_NUMBER, code } };

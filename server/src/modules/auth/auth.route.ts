@@ -1,22 +1,24 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from 'typebox';
+import type { ServerContext } from '../../context.ts';
 import { getClientAddress } from '../../plugins/request-limit.plugin.ts';
 import {
   createTextSchema,
   noContentSchema,
   phoneNumberInputSchema,
 } from '../../schemas/common.schema.ts';
+import type { Messaging } from '../messaging/messaging.service.ts';
 import { userSchema } from '../users/user.schema.ts';
-import type { AuthService } from './auth.service.ts';
+import {
+  requestSignInCode,
+  signOut,
+  verifySignInCode,
+} from './auth.service.ts';
 
-interface AuthRouteOptions {
-  authService: AuthService;
-}
-
-export const signInRoutes: FastifyPluginAsyncTypebox<AuthRouteOptions> = async (
-  app,
-  { authService },
-) => {
+export const signInRoutes: FastifyPluginAsyncTypebox<{
+  context: ServerContext;
+  messaging: Messaging;
+}> = async (app, { context, messaging }) => {
   app.post(
     '/auth/code',
     {
@@ -28,7 +30,9 @@ export const signInRoutes: FastifyPluginAsyncTypebox<AuthRouteOptions> = async (
       },
     },
     async (request, reply) => {
-      await authService.requestCode(
+      await requestSignInCode(
+        context,
+        messaging,
         request.body.phoneNumber,
         getClientAddress(request),
       );
@@ -55,13 +59,13 @@ export const signInRoutes: FastifyPluginAsyncTypebox<AuthRouteOptions> = async (
       },
     },
     request =>
-      authService.verifyCode(request.body.phoneNumber, request.body.code),
+      verifySignInCode(context, request.body.phoneNumber, request.body.code),
   );
 };
 
-export const signOutRoutes: FastifyPluginAsyncTypebox<
-  AuthRouteOptions
-> = async (app, { authService }) => {
+export const signOutRoutes: FastifyPluginAsyncTypebox<{
+  context: ServerContext;
+}> = async (app, { context }) => {
   app.post(
     '/auth/logout',
     {
@@ -72,7 +76,7 @@ export const signOutRoutes: FastifyPluginAsyncTypebox<
       },
     },
     async (request, reply) => {
-      await authService.signOut(request.userId, request.tokenHash);
+      await signOut(context, request.userId, request.tokenHash);
       return reply.code(204).send(null);
     },
   );

@@ -26,14 +26,7 @@ import {
   type SignInCode,
 } from './sign-in-code.repository.ts';
 
-export interface AuthService {
-  requestCode(phoneNumber: string, ipAddress: string): Promise<void>;
-  verifyCode(
-    phoneNumber: string,
-    code: string,
-  ): Promise<{ token: string; user: User }>;
-  signOut(userId: string, tokenHash: string): Promise<void>;
-}
+const CODE_HASH_BYTES = 32;
 
 const deriveKey = promisify<string, string, number, Buffer>(scrypt);
 // scrypt runs in libuv's thread pool, where a backlog would delay the DNS lookup for an alert.
@@ -41,7 +34,7 @@ const hashQueue = new PQueue({ concurrency: 1 });
 
 /** A code has only a million values, so a fast hash would not protect it. */
 async function hashCode(code: string, salt: string): Promise<string> {
-  const key = await hashQueue.add(() => deriveKey(code, salt, 32));
+  const key = await hashQueue.add(() => deriveKey(code, salt, CODE_HASH_BYTES));
   return key.toString('base64url');
 }
 
@@ -94,58 +87,61 @@ function consumeCodeLimits(
   });
 }
 
-export function createAuthService(
+export async function requestSignInCode(
   { database, clock }: ServerContext,
   messaging: Messaging,
-): AuthService {
-  return {
-    async requestCode(phoneNumber, ipAddress) {
-      const phoneE164 = requirePhoneE164(phoneNumber);
-      const now = clock.getCurrentTime();
-      await consumeCodeLimits(database, phoneE164, ipAddress, now);
+  phoneNumber: string,
+  ipAddress: string,
+): Promise<void> {
+  const phoneE164 = requirePhoneE164(phoneNumber);
+  const now = clock.getCurrentTime();
+  await consumeCodeLimits(database, phoneE164, ipAddress, now);
 
-      const code = generateCode();
-      const salt = generateToken();
-      await replaceSignInCode(database, {
-        phoneE164,
-        salt,
-        codeHash: await hashCode(code, salt),
-        tryCount: 0,
-        expiresAt: addMilliseconds(now, SIGN_IN_CODE_LIFETIME_MS),
-      });
-      messaging.sendSignInCode(phoneE164, code);
-    },
+  const code = generateCode();
+  const salt = generateToken();
+  await replaceSignInCode(database, {
+    phoneE164,
+    salt,
+    codeHash: await hashCode(code, salt),
+    tryCount: 0,
+    expiresAt: addMilliseconds(now, SIGN_IN_CODE_LIFETIME_MS),
+  });
+  messaging.sendSignInCode(phoneE164, code);
+}
 
-    async verifyCode(phoneNumber, code) {
-      const phoneE164 = requirePhoneE164(phoneNumber);
-      const now = clock.getCurrentTime();
-      await assertCodeMatches(
-        parseDigits(code),
-        await incrementTryCount(database, phoneE164),
-        now,
-      );
+export async function verifySignInCode(
+  { database, clock }: ServerContext,
+  phoneNumber: string,
+  code: string,
+): Promise<{ token: string; user: User }> {
+  const phoneE164 = requirePhoneE164(phoneNumber);
+  const now = clock.getCurrentTime();
+  const storedCode = await incrementTryCount(database, phoneE164);
+  await assertCodeMatches(parseDigits(code), storedCode, now);
 
-      return database.transaction().execute(async transaction => {
-        // Of parallel requests with the right code, only one deletes it.
-        if (!(await deleteSignInCode(transaction, phoneE164))) {
-          throw new ApiError('codeExpired');
-        }
-        const user = await findOrCreateUser(transaction, phoneE164, now);
-        const token = generateToken();
-        await insertSession(transaction, {
-          tokenHash: hashToken(token),
-          userId: user.id,
-          createdAt: now,
-        });
-        return { token, user };
-      });
-    },
+  return database.transaction().execute(async transaction => {
+    // Of parallel requests with the right code, only one deletes it.
+    if (!(await deleteSignInCode(transaction, phoneE164))) {
+      throw new ApiError('codeExpired');
+    }
+    const user = await findOrCreateUser(transaction, phoneE164, now);
+    const token = generateToken();
+    await insertSession(transaction, {
+      tokenHash: hashToken(token),
+      userId: user.id,
+      createdAt: now,
+    });
+    return { token, user };
+  });
+}
 
-    async signOut(userId, tokenHash) {
-      if (await hasOpenJourney(database, userId)) {
-        throw new ApiError('journeyOpen');
-      }
-      await deleteSession(database, tokenHash);
-    },
-  };
+export async function signOut(
+  { database }: ServerContext,
+  userId: string,
+  tokenHash: string,
+): Promise<void> {
+  if (await hasOpenJourney(database, userId)) {
+    throw new ApiError('journeyOpen');
+  }
+  await deleteSession(database, tokenHash);
 }

@@ -1,19 +1,15 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
-import { Type } from 'typebox';
-import type { HealthService } from './health.service.ts';
-
-const healthSchema = Type.Object(
-  {
-    database: Type.Boolean(),
-    monitor: Type.Boolean(),
-    dispatcher: Type.Boolean(),
-  },
-  { title: 'Health' },
-);
+import type { ServerContext } from '../../context.ts';
+import type { Worker } from '../../worker.ts';
+import type { Messaging } from '../messaging/messaging.service.ts';
+import { healthSchema } from './health.schema.ts';
+import { getHealth } from './health.service.ts';
 
 export const healthRoutes: FastifyPluginAsyncTypebox<{
-  healthService: HealthService;
-}> = async (app, { healthService }) => {
+  context: ServerContext;
+  messaging: Messaging;
+  monitor: Worker;
+}> = async (app, { context, messaging, monitor }) => {
   app.get(
     '/health',
     {
@@ -26,7 +22,7 @@ export const healthRoutes: FastifyPluginAsyncTypebox<{
       },
     },
     async (_request, reply) => {
-      const health = await healthService.getHealth();
+      const health = await getHealth(context, monitor, messaging.dispatcher);
       return reply
         .code(Object.values(health).every(Boolean) ? 200 : 503)
         .send(health);

@@ -1,16 +1,10 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Pool } from 'pg';
+import type { ServerContext } from '../../context.ts';
 import type { Worker } from '../../worker.ts';
+import type { Health } from './health.schema.ts';
 
 const DATABASE_TIMEOUT_MS = 3000;
-
-export interface HealthService {
-  getHealth(): Promise<{
-    database: boolean;
-    monitor: boolean;
-    dispatcher: boolean;
-  }>;
-}
 
 function isDatabaseResponsive(pool: Pool): Promise<boolean> {
   const query = pool.query('select 1').then(
@@ -23,15 +17,14 @@ function isDatabaseResponsive(pool: Pool): Promise<boolean> {
   ]);
 }
 
-export function createHealthService(
-  pool: Pool,
-  workers: { monitor: Worker; dispatcher: Worker },
-): HealthService {
+export async function getHealth(
+  { pool }: ServerContext,
+  monitor: Worker,
+  dispatcher: Worker,
+): Promise<Health> {
   return {
-    getHealth: async () => ({
-      database: await isDatabaseResponsive(pool),
-      monitor: workers.monitor.isHealthy(),
-      dispatcher: workers.dispatcher.isHealthy(),
-    }),
+    database: await isDatabaseResponsive(pool),
+    monitor: monitor.isHealthy(),
+    dispatcher: dispatcher.isHealthy(),
   };
 }

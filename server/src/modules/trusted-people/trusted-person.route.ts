@@ -1,18 +1,24 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from 'typebox';
+import type { ServerContext } from '../../context.ts';
 import {
   idParamsSchema,
   noContentSchema,
 } from '../../schemas/common.schema.ts';
+import { listTrustedPeople } from './trusted-person.repository.ts';
 import {
   trustedPersonInputSchema,
   trustedPersonSchema,
 } from './trusted-person.schema.ts';
-import type { TrustedPersonService } from './trusted-person.service.ts';
+import {
+  addTrustedPerson,
+  editTrustedPerson,
+  removeTrustedPerson,
+} from './trusted-person.service.ts';
 
 export const trustedPersonRoutes: FastifyPluginAsyncTypebox<{
-  trustedPersonService: TrustedPersonService;
-}> = async (app, { trustedPersonService }) => {
+  context: ServerContext;
+}> = async (app, { context }) => {
   app.get(
     '/trusted-people',
     {
@@ -25,7 +31,7 @@ export const trustedPersonRoutes: FastifyPluginAsyncTypebox<{
       },
     },
     async request => ({
-      trustedPeople: await trustedPersonService.listPeople(request.userId),
+      trustedPeople: await listTrustedPeople(context.database, request.userId),
     }),
   );
 
@@ -42,9 +48,7 @@ export const trustedPersonRoutes: FastifyPluginAsyncTypebox<{
     async (request, reply) =>
       reply
         .code(201)
-        .send(
-          await trustedPersonService.addPerson(request.userId, request.body),
-        ),
+        .send(await addTrustedPerson(context, request.userId, request.body)),
   );
 
   app.put(
@@ -59,7 +63,8 @@ export const trustedPersonRoutes: FastifyPluginAsyncTypebox<{
       },
     },
     request =>
-      trustedPersonService.updatePerson(
+      editTrustedPerson(
+        context,
         request.userId,
         request.params.id,
         request.body,
@@ -77,10 +82,7 @@ export const trustedPersonRoutes: FastifyPluginAsyncTypebox<{
       },
     },
     async (request, reply) => {
-      await trustedPersonService.deletePerson(
-        request.userId,
-        request.params.id,
-      );
+      await removeTrustedPerson(context, request.userId, request.params.id);
       return reply.code(204).send(null);
     },
   );

@@ -21,21 +21,10 @@ import type {
   TrustedPersonInput,
 } from './trusted-person.schema.ts';
 
-export interface TrustedPersonService {
-  listPeople(userId: string): Promise<TrustedPerson[]>;
-  addPerson(userId: string, input: TrustedPersonInput): Promise<TrustedPerson>;
-  updatePerson(
-    userId: string,
-    personId: string,
-    input: TrustedPersonInput,
-  ): Promise<TrustedPerson>;
-  deletePerson(userId: string, personId: string): Promise<void>;
-}
-
 function parseFields(
   input: TrustedPersonInput,
   user: User,
-  otherPeople: TrustedPerson[],
+  otherTrustedPeople: TrustedPerson[],
 ): TrustedPersonFields {
   const name = requireName(input.name);
   const phoneE164 = requirePhoneE164(input.phoneNumber);
@@ -43,76 +32,84 @@ function parseFields(
   if (spellings.includes(user.phoneE164)) {
     throw new ApiError('ownPhoneNumber');
   }
-  if (otherPeople.some(person => spellings.includes(person.phoneE164))) {
+  if (otherTrustedPeople.some(person => spellings.includes(person.phoneE164))) {
     throw new ApiError('duplicatePhoneNumber');
   }
   return { name, phoneE164, channel: input.channel };
 }
 
-async function getPerson(
+async function requireTrustedPerson(
   database: Database,
   userId: string,
-  personId: string,
+  trustedPersonId: string,
 ): Promise<TrustedPerson> {
   const trustedPeople = await listTrustedPeople(database, userId);
-  const person = trustedPeople.find(({ id }) => id === personId.toLowerCase());
-  if (!person) {
+  const trustedPerson = trustedPeople.find(
+    ({ id }) => id === trustedPersonId.toLowerCase(),
+  );
+  if (!trustedPerson) {
     throw new ApiError('notFound');
   }
-  return person;
+  return trustedPerson;
 }
 
-export function createTrustedPersonService({
-  database,
-  clock,
-}: ServerContext): TrustedPersonService {
-  return {
-    listPeople: userId => listTrustedPeople(database, userId),
+export function addTrustedPerson(
+  { database, clock }: ServerContext,
+  userId: string,
+  input: TrustedPersonInput,
+): Promise<TrustedPerson> {
+  return database.transaction().execute(async transaction => {
+    const user = await lockUser(transaction, userId);
+    const trustedPeople = await listTrustedPeople(transaction, userId);
+    const fields = parseFields(input, user, trustedPeople);
+    if (trustedPeople.length >= MAX_TRUSTED_PEOPLE) {
+      throw new ApiError('trustedPeopleLimit');
+    }
+    const now = clock.getCurrentTime();
+    const id = await insertTrustedPerson(transaction, userId, fields, now);
+    return requireTrustedPerson(transaction, userId, id);
+  });
+}
 
-    addPerson: (userId, input) =>
-      database.transaction().execute(async transaction => {
-        const user = await lockUser(transaction, userId);
-        const trustedPeople = await listTrustedPeople(transaction, userId);
-        const fields = parseFields(input, user, trustedPeople);
-        if (trustedPeople.length >= MAX_TRUSTED_PEOPLE) {
-          throw new ApiError('trustedPeopleLimit');
-        }
-        const personId = await insertTrustedPerson(
-          transaction,
-          userId,
-          fields,
-          clock.getCurrentTime(),
-        );
-        return getPerson(transaction, userId, personId);
-      }),
+/** A new phone number revokes the links that were sent to the old one. */
+export function editTrustedPerson(
+  { database, clock }: ServerContext,
+  userId: string,
+  trustedPersonId: string,
+  input: TrustedPersonInput,
+): Promise<TrustedPerson> {
+  return database.transaction().execute(async transaction => {
+    const user = await lockUser(transaction, userId);
+    const { id, phoneE164 } = await requireTrustedPerson(
+      transaction,
+      userId,
+      trustedPersonId,
+    );
+    const trustedPeople = await listTrustedPeople(transaction, userId);
+    const otherTrustedPeople = trustedPeople.filter(person => person.id !== id);
+    const fields = parseFields(input, user, otherTrustedPeople);
+    if (fields.phoneE164 !== phoneE164) {
+      await revokeRecipients(transaction, id, clock.getCurrentTime());
+    }
+    await updateTrustedPerson(transaction, id, fields);
+    return requireTrustedPerson(transaction, userId, id);
+  });
+}
 
-    updatePerson: (userId, personId, input) =>
-      database.transaction().execute(async transaction => {
-        const user = await lockUser(transaction, userId);
-        const person = await getPerson(transaction, userId, personId);
-        const trustedPeople = await listTrustedPeople(transaction, userId);
-        const fields = parseFields(
-          input,
-          user,
-          trustedPeople.filter(({ id }) => id !== person.id),
-        );
-        if (fields.phoneE164 !== person.phoneE164) {
-          await revokeRecipients(
-            transaction,
-            person.id,
-            clock.getCurrentTime(),
-          );
-        }
-        await updateTrustedPerson(transaction, person.id, fields);
-        return getPerson(transaction, userId, person.id);
-      }),
-
-    deletePerson: (userId, personId) =>
-      database.transaction().execute(async transaction => {
-        await lockUser(transaction, userId);
-        const person = await getPerson(transaction, userId, personId);
-        await revokeRecipients(transaction, person.id, clock.getCurrentTime());
-        await deleteTrustedPerson(transaction, person.id);
-      }),
-  };
+/** Also revokes the person's links. */
+export function removeTrustedPerson(
+  { database, clock }: ServerContext,
+  userId: string,
+  trustedPersonId: string,
+): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    await lockUser(transaction, userId);
+    const { id } = await requireTrustedPerson(
+      transaction,
+      userId,
+      trustedPersonId,
+    );
+    await revokeRecipients(transaction, id, clock.getCurrentTime());
+    await deleteTrustedPerson(transaction, id);
+  });
 }

@@ -1,11 +1,13 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import type { ServerContext } from '../../context.ts';
 import { noContentSchema } from '../../schemas/common.schema.ts';
+import { getUser } from './user.repository.ts';
 import { userSchema, userUpdateSchema } from './user.schema.ts';
-import type { UserService } from './user.service.ts';
+import { deleteAccount, updateProfile } from './user.service.ts';
 
 export const userRoutes: FastifyPluginAsyncTypebox<{
-  userService: UserService;
-}> = async (app, { userService }) => {
+  context: ServerContext;
+}> = async (app, { context }) => {
   app.get(
     '/me',
     {
@@ -15,7 +17,7 @@ export const userRoutes: FastifyPluginAsyncTypebox<{
         response: { 200: userSchema },
       },
     },
-    request => userService.getProfile(request.userId),
+    request => getUser(context.database, request.userId),
   );
 
   app.patch(
@@ -28,7 +30,7 @@ export const userRoutes: FastifyPluginAsyncTypebox<{
         response: { 200: userSchema },
       },
     },
-    request => userService.updateProfile(request.userId, request.body),
+    request => updateProfile(context, request.userId, request.body),
   );
 
   app.delete(
@@ -41,7 +43,7 @@ export const userRoutes: FastifyPluginAsyncTypebox<{
       },
     },
     async (request, reply) => {
-      await userService.deleteAccount(request.userId);
+      await deleteAccount(context, request.userId);
       return reply.code(204).send(null);
     },
   );
