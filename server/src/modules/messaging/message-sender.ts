@@ -34,6 +34,12 @@ export interface SendFailure {
 
 export type SendResult = SendAcceptance | SendFailure;
 
+/** A later result for a stored message, from its provider's webhook. */
+export type ProviderReport = SendResult & {
+  messageId: string;
+  channel: Channel;
+};
+
 export interface MessageSender {
   /** Rejects when `signal` aborts or the provider is unreachable. A rejection is retried. */
   sendMessage(

@@ -6,12 +6,11 @@ import {
   type InboundMessage,
   processInboundMessage,
 } from './inbound/inbound.service.ts';
-import type { MessageSender } from './message-sender.ts';
+import type { MessageSender, ProviderReport } from './message-sender.ts';
 import { saveDeliveryReports } from './outbox/delivery.service.ts';
 import { createDispatcher } from './outbox/dispatcher.ts';
 import { registerUnsentAlertGauge } from './outbox/outbox-metrics.ts';
-import type { DeliveryReport } from './outbox/outbox.types.ts';
-import { createSendAttempt } from './send-attempt.ts';
+import { createSendAttempt, getLogLevel } from './send-attempt.ts';
 
 const MAX_CONCURRENT_SIGN_IN_CODES = 50;
 
@@ -23,7 +22,7 @@ export interface Messaging {
   /** Sends `code` once, in the background. It bypasses the outbox, so it is never stored. */
   sendSignInCode(phoneE164: string, code: string): void;
   receiveMessage(message: InboundMessage): Promise<void>;
-  recordDeliveryReports(reports: DeliveryReport[]): Promise<void>;
+  recordDeliveryReports(reports: ProviderReport[]): Promise<void>;
 }
 
 export function createMessaging(
@@ -65,11 +64,15 @@ export function createMessaging(
     },
     async recordDeliveryReports(reports) {
       await saveDeliveryReports(context, reports);
-      for (const { messageId, channel, error } of reports.filter(
-        report => report.status === 'failed',
-      )) {
-        context.logger.warn({ messageId, channel, error }, 'Delivery failed');
-        dispatcher.wake();
+      for (const report of reports) {
+        if (report.status === 'failed') {
+          const { messageId, channel, error, errorClass } = report;
+          context.logger[getLogLevel(report)](
+            { messageId, channel, error, errorClass },
+            'Delivery failed',
+          );
+          dispatcher.wake();
+        }
       }
     },
   };

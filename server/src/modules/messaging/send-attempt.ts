@@ -3,11 +3,16 @@ import type { ServerContext } from '../../context.ts';
 import type {
   MessageSender,
   OutgoingMessage,
+  SendFailure,
   SendResult,
 } from './message-sender.ts';
 
 /** Sends once, within `MESSAGE_TIMEOUT_MS`. It never rejects. */
 export type AttemptSend = (message: OutgoingMessage) => Promise<SendResult>;
+
+export function getLogLevel({ errorClass }: SendFailure): 'error' | 'warn' {
+  return errorClass === 'operator' ? 'error' : 'warn';
+}
 
 export function createSendAttempt(
   { config, logger, metricsRegistry }: ServerContext,
@@ -37,7 +42,7 @@ export function createSendAttempt(
     });
     if (result.status === 'failed') {
       const { error, errorClass } = result;
-      logger[errorClass === 'operator' ? 'error' : 'warn'](
+      logger[getLogLevel(result)](
         { messageId: id, channel, kind, error, errorClass },
         'Send attempt failed',
       );

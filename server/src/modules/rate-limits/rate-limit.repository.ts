@@ -3,13 +3,19 @@ import { addMilliseconds } from '../../clock.ts';
 import type { Database } from '../../database/connection.ts';
 import { hashToken } from '../../tokens.ts';
 
-/** Counts one use in the window of `subject`, and returns the window's count. */
-export async function incrementUseCount(
+interface RateLimit {
+  name: string;
+  maxUseCount: number;
+  windowMs: number;
+}
+
+/** Counts one use by `subject`, across all processes. Returns false once `maxUseCount` is exceeded. */
+export async function tryConsumeRateLimit(
   database: Database,
-  { name, windowMs }: { name: string; windowMs: number },
+  { name, maxUseCount, windowMs }: RateLimit,
   subject: string,
   now: Date,
-): Promise<number> {
+): Promise<boolean> {
   const expiresAt = addMilliseconds(now, windowMs);
   const hasExpired = sql`rate_limits.expires_at <= ${now}`;
   const { useCount } = await database
@@ -23,7 +29,7 @@ export async function incrementUseCount(
     )
     .returning('useCount')
     .executeTakeFirstOrThrow();
-  return useCount;
+  return useCount <= maxUseCount;
 }
 
 export async function deleteUseCounts(

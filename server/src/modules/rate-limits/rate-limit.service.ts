@@ -1,7 +1,7 @@
 import type { Database } from '../../database/connection.ts';
 import { DAY_MS, HOUR_MS } from '../../domain/index.ts';
 import { ApiError } from '../../errors.ts';
-import { incrementUseCount } from './rate-limit.repository.ts';
+import { tryConsumeRateLimit } from './rate-limit.repository.ts';
 
 export const RATE_LIMITS = {
   signInCodesPerAddress: {
@@ -27,24 +27,15 @@ export const RATE_LIMITS = {
   },
 };
 
-/**
- * Counts one use by `subject` (a phone number, IP address or user id), across
- * all processes. Throws `rateLimited` once the limit `name` is exceeded.
- */
+/** Throws `rateLimited` once `subject` (a phone number, IP address or user id) exceeds the limit `name`. */
 export async function consumeRateLimit(
   database: Database,
   name: keyof typeof RATE_LIMITS,
   subject: string,
   now: Date,
 ): Promise<void> {
-  const { maxUseCount, windowMs, message } = RATE_LIMITS[name];
-  const useCount = await incrementUseCount(
-    database,
-    { name, windowMs },
-    subject,
-    now,
-  );
-  if (useCount > maxUseCount) {
-    throw new ApiError('rateLimited', message);
+  const limit = { name, ...RATE_LIMITS[name] };
+  if (!(await tryConsumeRateLimit(database, limit, subject, now))) {
+    throw new ApiError('rateLimited', limit.message);
   }
 }

@@ -2,22 +2,24 @@ import { expect, it } from 'vitest';
 import { buildMessagingApp } from '../../../../test/support/messaging-app.ts';
 import { buildWhatsAppError } from '../../../../test/support/whatsapp-stub.ts';
 
-const PHONE = '+15550100001';
+const PHONE_E164 = '+15550100001';
 
 it('sends a sign-in code without storing it', async () => {
   const { messaging, kannel, listOutboxRows } = await buildMessagingApp();
   kannel.setBehavior('hang');
 
-  messaging.sendSignInCode(PHONE, '482913');
+  messaging.sendSignInCode(PHONE_E164, '482913');
 
   await expect
     .poll(() => kannel.attempts)
-    .toMatchObject([{ to: PHONE, text: expect.stringContaining('482913') }]);
+    .toMatchObject([
+      { to: PHONE_E164, text: expect.stringContaining('482913') },
+    ]);
   expect(await listOutboxRows()).toEqual([]);
 });
 
 it.each([
-  { status: 400, body: `Rejected ${PHONE}: Maya, test-send-password` },
+  { status: 400, body: `Rejected ${PHONE_E164}: Maya, test-send-password` },
   'disconnect' as const,
 ])(
   'keeps numbers, text and credentials out of logs and stored errors after %j',
@@ -33,13 +35,13 @@ it.each([
     whatsApp.setBehavior(
       buildWhatsAppError(
         190,
-        `Token test-access-token cannot send Maya to ${PHONE}`,
+        `Token test-access-token cannot send Maya to ${PHONE_E164}`,
       ),
     );
     kannel.setBehavior(kannelBehavior);
 
-    messaging.sendSignInCode(PHONE, '482913');
-    await (await createRecipient('whatsapp', PHONE)).sendMessages('alert');
+    messaging.sendSignInCode(PHONE_E164, '482913');
+    await (await createRecipient('whatsapp', PHONE_E164)).sendMessages('alert');
 
     const storedErrors = (await listOutboxRows()).map(row => row.error);
     expect(

@@ -6,18 +6,19 @@ import {
   getPhoneNumberSpellings,
   REPLY_TEXTS,
 } from '../../../domain/index.ts';
-import { incrementUseCount } from '../../rate-limits/rate-limit.repository.ts';
+import { tryConsumeRateLimit } from '../../rate-limits/rate-limit.repository.ts';
 import { insertMessages } from '../outbox/outbox.repository.ts';
-import { findAliasedPhoneNumbers } from '../whatsapp/whatsapp-alias.repository.ts';
+import { listAliasedPhoneNumbers } from '../whatsapp/whatsapp-alias.repository.ts';
 import { type Keyword, parseKeyword } from './keyword.ts';
 import { saveOptOuts } from './opt-out.repository.ts';
 
 /** Excludes short codes and alphanumeric senders. */
 const SENDER_PATTERN = /^(?:\+|00)?([1-9]\d{7,14})$/;
 /** Meta repeats a webhook for up to 7 days. */
-const DEDUPLICATION_WINDOW = {
+const MESSAGE_ID_LIMIT = {
   name: 'inboundMessageIds',
   windowMs: 8 * DAY_MS,
+  maxUseCount: 1,
 };
 const AUTOMATIC_REPLY_LIMIT = {
   name: 'automaticReplies',
@@ -42,19 +43,27 @@ export interface InboundMessage {
   sentAt?: Date;
 }
 
-async function findSenderNumbers(
+async function listSenderNumbers(
   database: Database,
   { from, whatsAppUserId }: InboundMessage,
 ): Promise<string[]> {
   const digits = from?.match(SENDER_PATTERN)?.[1];
   const ownNumbers = digits ? getPhoneNumberSpellings(`+${digits}`) : [];
   const aliases = whatsAppUserId ? [...ownNumbers, whatsAppUserId] : ownNumbers;
-  return [
-    ...new Set([
-      ...ownNumbers,
-      ...(await findAliasedPhoneNumbers(database, aliases)),
-    ]),
-  ];
+  const aliasedNumbers = await listAliasedPhoneNumbers(database, aliases);
+  return [...new Set([...ownNumbers, ...aliasedNumbers])];
+}
+
+/** Returns false when the message's id was recorded before. */
+async function recordMessageId(
+  transaction: Database,
+  { id, channel }: InboundMessage,
+  now: Date,
+): Promise<boolean> {
+  return (
+    !id ||
+    tryConsumeRateLimit(transaction, MESSAGE_ID_LIMIT, `${channel} ${id}`, now)
+  );
 }
 
 async function enqueueReply(
@@ -66,10 +75,7 @@ async function enqueueReply(
 ): Promise<void> {
   const limit =
     keyword === 'other' ? AUTOMATIC_REPLY_LIMIT : KEYWORD_REPLY_LIMIT;
-  if (
-    (await incrementUseCount(database, limit, phoneE164, now)) >
-    limit.maxUseCount
-  ) {
+  if (!(await tryConsumeRateLimit(database, limit, phoneE164, now))) {
     return;
   }
   await insertMessages(
@@ -97,23 +103,15 @@ export async function processInboundMessage(
   message: InboundMessage,
 ): Promise<void> {
   const now = clock.getCurrentTime();
-  const { id, channel, sentAt } = message;
+  const { channel, sentAt } = message;
   const keyword = parseKeyword(message.text);
-  const phoneNumbers = await findSenderNumbers(database, message);
+  const phoneNumbers = await listSenderNumbers(database, message);
   const [replyNumber] = phoneNumbers;
   if (!replyNumber) {
     return;
   }
   await database.transaction().execute(async transaction => {
-    if (
-      id &&
-      (await incrementUseCount(
-        transaction,
-        DEDUPLICATION_WINDOW,
-        `${channel} ${id}`,
-        now,
-      )) > 1
-    ) {
+    if (!(await recordMessageId(transaction, message, now))) {
       return;
     }
     if (keyword === 'stop' || keyword === 'start') {

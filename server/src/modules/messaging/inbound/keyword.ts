@@ -3,25 +3,22 @@ import type { REPLY_TEXTS } from '../../../domain/index.ts';
 export type Keyword = keyof typeof REPLY_TEXTS;
 
 // YES is no opt-in here: it is a likely answer to an alert.
-const KEYWORD_SPELLINGS: [Keyword, string[]][] = [
-  [
-    'stop',
-    [
-      'STOP',
-      'STOPALL',
-      'UNSUBSCRIBE',
-      'CANCEL',
-      'END',
-      'QUIT',
-      'OPTOUT',
-      'REMOVE',
-      'REVOKE',
-      'ARRET',
-    ],
-  ],
-  ['start', ['START', 'UNSTOP']],
-  ['help', ['HELP', 'INFO']],
-];
+const KEYWORDS_BY_SPELLING: Record<string, Keyword> = {
+  STOP: 'stop',
+  STOPALL: 'stop',
+  UNSUBSCRIBE: 'stop',
+  CANCEL: 'stop',
+  END: 'stop',
+  QUIT: 'stop',
+  OPTOUT: 'stop',
+  REMOVE: 'stop',
+  REVOKE: 'stop',
+  ARRET: 'stop',
+  START: 'start',
+  UNSTOP: 'start',
+  HELP: 'help',
+  INFO: 'help',
+};
 
 /** One or two words within punctuation. A question, such as "Cancel?", is no command. */
 const KEYWORD_PATTERN =
@@ -33,9 +30,6 @@ export function parseKeyword(text: string): Keyword {
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')
     .toUpperCase();
-  const word = KEYWORD_PATTERN.exec(foldedText)?.slice(1).join('') ?? '';
-  return (
-    KEYWORD_SPELLINGS.find(([, spellings]) => spellings.includes(word))?.[0] ??
-    'other'
-  );
+  const spelling = KEYWORD_PATTERN.exec(foldedText)?.slice(1).join('') ?? '';
+  return KEYWORDS_BY_SPELLING[spelling] ?? 'other';
 }

@@ -1,7 +1,7 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from 'typebox';
 import { uuidSchema } from '../../../schemas/common.schema.ts';
-import type { DeliveryOutcome } from '../outbox/outbox.types.ts';
+import type { SendResult } from '../message-sender.ts';
 import {
   parseUnixTime,
   unixTimeSchema,
@@ -12,14 +12,13 @@ import { SMS_STATUS_PATH } from './kannel-sender.ts';
 
 const REPORT_TYPES = ['1', '2', '4', '8', '16'] as const;
 
-const REPORT_OUTCOMES: Record<(typeof REPORT_TYPES)[number], DeliveryOutcome> =
-  {
-    1: { status: 'delivered' },
-    2: { status: 'failed', error: 'kannel:undelivered' },
-    4: { status: 'sent' },
-    8: { status: 'sent' },
-    16: { status: 'failed', error: 'kannel:rejected' },
-  };
+const REPORT_RESULTS: Record<(typeof REPORT_TYPES)[number], SendResult> = {
+  1: { status: 'delivered' },
+  2: { status: 'failed', error: 'kannel:undelivered', errorClass: 'recipient' },
+  4: { status: 'sent' },
+  8: { status: 'sent' },
+  16: { status: 'failed', error: 'kannel:rejected', errorClass: 'recipient' },
+};
 
 // Kannel retries every status other than 200, including 204.
 const response = { 200: Type.Object({}) };
@@ -50,7 +49,7 @@ export const kannelWebhookRoutes: FastifyPluginAsyncTypebox<
     },
     async ({ query }) => {
       await messaging.recordDeliveryReports([
-        { ...REPORT_OUTCOMES[query.type], messageId: query.id, channel: 'sms' },
+        { ...REPORT_RESULTS[query.type], messageId: query.id, channel: 'sms' },
       ]);
       return {};
     },

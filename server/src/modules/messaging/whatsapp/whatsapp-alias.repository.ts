@@ -20,7 +20,7 @@ export async function insertAliases(
   `.execute(database);
 }
 
-export async function findAliasedPhoneNumbers(
+export async function listAliasedPhoneNumbers(
   database: Database,
   aliases: string[],
 ): Promise<string[]> {

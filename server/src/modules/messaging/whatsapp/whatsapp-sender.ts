@@ -1,39 +1,14 @@
 import { Compile } from 'typebox/compile';
 import { request } from 'undici';
-import type {
-  OutgoingMessage,
-  SendFailure,
-  SendResult,
-} from '../message-sender.ts';
+import type { OutgoingMessage, SendResult } from '../message-sender.ts';
 import type { ProviderSettings } from '../provider-settings.schema.ts';
+import { classifyWhatsAppError } from './whatsapp-error.ts';
 import { errorReplySchema, sendReplySchema } from './whatsapp.schema.ts';
 
 const TEMPLATE_LANGUAGE = 'en';
 
 const sendReplyValidator = Compile(sendReplySchema);
 const errorReplyValidator = Compile(errorReplySchema);
-
-/** Service and rate-limit errors. */
-const TRANSIENT_ERROR_CODES = new Set([
-  1, 2, 131000, 131016, 131057, 133004, 4, 80007, 130429, 131056,
-]);
-/** The recipient is not on WhatsApp, or cannot be messaged there now. */
-const RECIPIENT_ERROR_CODES = new Set([
-  131021, 131026, 131047, 131049, 131050, 130472, 130497,
-]);
-
-/** Any code that is not listed concerns the token, account, request or template. */
-function classifyWhatsAppError(code: number): SendFailure {
-  const error = `whatsapp:${code}`;
-  if (TRANSIENT_ERROR_CODES.has(code)) {
-    return { status: 'failed', error, errorClass: 'transient' };
-  }
-  return {
-    status: 'failed',
-    error,
-    errorClass: RECIPIENT_ERROR_CODES.has(code) ? 'recipient' : 'operator',
-  };
-}
 
 function buildRequestBody({ id, to, text, template }: OutgoingMessage): object {
   const envelope = {
@@ -59,6 +34,33 @@ function buildRequestBody({ id, to, text, template }: OutgoingMessage): object {
   };
 }
 
+function parseReply(
+  statusCode: number,
+  reply: unknown,
+  phoneE164: string,
+): SendResult {
+  if (statusCode < 300 && sendReplyValidator.Check(reply)) {
+    const [message] = reply.messages;
+    const isHeld = message?.message_status === 'held_for_quality_assessment';
+    const whatsAppId = reply.contacts?.[0]?.wa_id;
+    const alias = whatsAppId && `+${whatsAppId}`;
+    return {
+      status: isHeld ? 'queued' : 'sent',
+      providerId: message?.id,
+      alias: alias === phoneE164 ? undefined : alias,
+    };
+  }
+  if (errorReplyValidator.Check(reply)) {
+    // A refusal with an unlisted code concerns the access token or the request.
+    return classifyWhatsAppError(reply.error.code, 'operator');
+  }
+  return {
+    status: 'failed',
+    error: `whatsapp:http${statusCode}`,
+    errorClass: 'transient',
+  };
+}
+
 export async function sendWhatsAppMessage(
   settings: ProviderSettings,
   message: OutgoingMessage,
@@ -77,24 +79,5 @@ export async function sendWhatsAppMessage(
   });
   // A proxy in front of the API can answer with HTML.
   const reply: unknown = await body.json().catch(() => null);
-
-  if (statusCode < 300 && sendReplyValidator.Check(reply)) {
-    const whatsAppId = reply.contacts?.[0]?.wa_id;
-    const alias = whatsAppId && `+${whatsAppId}`;
-    return {
-      status:
-        reply.messages[0]?.message_status === 'held_for_quality_assessment'
-          ? 'queued'
-          : 'sent',
-      providerId: reply.messages[0]?.id,
-      alias: alias === message.to ? undefined : alias,
-    };
-  }
-  return errorReplyValidator.Check(reply)
-    ? classifyWhatsAppError(reply.error.code)
-    : {
-        status: 'failed',
-        error: `whatsapp:http${statusCode}`,
-        errorClass: 'transient',
-      };
+  return parseReply(statusCode, reply, message.to);
 }

@@ -1,14 +1,23 @@
 import { Value } from 'typebox/value';
 import { uuidSchema } from '../../../schemas/common.schema.ts';
-import type { DeliveryReport } from '../outbox/outbox.types.ts';
+import type { ProviderReport, SendFailure } from '../message-sender.ts';
 import { parseUnixTime, type WebhookOptions } from '../webhook.ts';
+import { classifyWhatsAppError } from './whatsapp-error.ts';
 import type {
   WhatsAppNotification,
   WhatsAppStatus,
 } from './whatsapp.schema.ts';
 
+/** Meta accepted the request, so an unlisted code is attributed to the recipient. */
+function parseFailure(status: WhatsAppStatus): SendFailure {
+  const error = status.errors?.[0];
+  return error
+    ? classifyWhatsAppError(error.code, 'recipient')
+    : { status: 'failed', error: 'whatsapp:unknown', errorClass: 'recipient' };
+}
+
 /** Correlates on the callback data, since a status can arrive before the reply that holds Meta's id. */
-function parseStatus(status: WhatsAppStatus): DeliveryReport | null {
+function parseStatus(status: WhatsAppStatus): ProviderReport | null {
   const messageId = status.biz_opaque_callback_data;
   if (!Value.Check(uuidSchema, messageId)) {
     return null;
@@ -25,11 +34,7 @@ function parseStatus(status: WhatsAppStatus): DeliveryReport | null {
     case 'read':
       return { ...report, status: 'delivered' };
     case 'failed':
-      return {
-        ...report,
-        status: 'failed',
-        error: `whatsapp:${status.errors?.[0]?.code ?? 'unknown'}`,
-      };
+      return { ...report, ...parseFailure(status) };
     default:
       return null;
   }

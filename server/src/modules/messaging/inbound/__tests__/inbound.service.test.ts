@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { buildMessagingApp } from '../../../../../test/support/messaging-app.ts';
 import { DAY_MS, REPLY_TEXTS } from '../../../../domain/index.ts';
 
-const PHONE = '+15550100001';
+const PHONE_E164 = '+15550100001';
 
 async function buildAppWithInbound() {
   const server = await buildMessagingApp();
@@ -11,7 +11,7 @@ async function buildAppWithInbound() {
     listSmsTexts: () => server.kannel.messages.map(message => message.text),
     async receiveSms(text: string, overrides = {}) {
       await server.messaging.receiveMessage({
-        from: PHONE,
+        from: PHONE_E164,
         channel: 'sms',
         text,
         ...overrides,
@@ -23,7 +23,7 @@ async function buildAppWithInbound() {
 
 it('applies STOP to a message that is already queued on the other channel', async () => {
   const { whatsApp, createRecipient, receiveSms } = await buildAppWithInbound();
-  const recipient = await createRecipient('whatsapp', PHONE);
+  const recipient = await createRecipient('whatsapp', PHONE_E164);
   await recipient.enqueueMessages('alert');
 
   await receiveSms('STOP');
@@ -35,7 +35,7 @@ it('applies STOP to a message that is already queued on the other channel', asyn
 it('applies STOP to the SMS fallback of an earlier alert', async () => {
   const { createRecipient, receiveSms, advanceTime, listSmsTexts } =
     await buildAppWithInbound();
-  await (await createRecipient('whatsapp', PHONE)).sendMessages('alert');
+  await (await createRecipient('whatsapp', PHONE_E164)).sendMessages('alert');
 
   await receiveSms('STOP');
   await advanceTime(30_000);
@@ -45,7 +45,7 @@ it('applies STOP to the SMS fallback of an earlier alert', async () => {
 
 it('sends messages again after START', async () => {
   const { createRecipient, receiveSms } = await buildAppWithInbound();
-  const recipient = await createRecipient('sms', PHONE);
+  const recipient = await createRecipient('sms', PHONE_E164);
   await receiveSms('STOP');
 
   await receiveSms('START');
@@ -67,7 +67,7 @@ it('sends a sign-in code to a number that has opted out', async () => {
   const { messaging, receiveSms, listSmsTexts } = await buildAppWithInbound();
   await receiveSms('STOP');
 
-  messaging.sendSignInCode(PHONE, '482913');
+  messaging.sendSignInCode(PHONE_E164, '482913');
   await messaging.drain();
 
   expect(listSmsTexts().at(-1)).toContain('482913');
@@ -114,7 +114,7 @@ it('applies STOP without a reply after 20 keywords in a day', async () => {
   await receiveSms('STOP');
 
   expect(listSmsTexts()).toHaveLength(20);
-  expect(await listOptedOutNumbers()).toEqual([PHONE]);
+  expect(await listOptedOutNumbers()).toEqual([PHONE_E164]);
 });
 
 it.each(['12345', 'Carrier', '+15550100001 +15550100002'])(

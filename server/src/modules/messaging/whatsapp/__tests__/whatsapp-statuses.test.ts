@@ -46,6 +46,28 @@ it('gives one SMS and one event for the same failure posted in parallel', async 
   expect(await listFailureEvents()).toHaveLength(1);
 });
 
+it.each([
+  [131026, 'recipient', 40],
+  [999999, 'recipient', 40],
+  [131042, 'operator', 50],
+])(
+  'logs the failure %i, of the class %s, at level %i',
+  async (code, errorClass, level) => {
+    const { app, context, message } = await sendStartMessage();
+    const status = {
+      status: 'failed',
+      biz_opaque_callback_data: message?.id,
+      errors: [{ code }],
+    };
+
+    await app.inject(buildWhatsAppWebhook({ statuses: [status] }));
+
+    expect(context.logLines.map(line => JSON.parse(line))).toContainEqual(
+      expect.objectContaining({ level, errorClass, error: `whatsapp:${code}` }),
+    );
+  },
+);
+
 it('applies a status that arrives days late', async () => {
   const { recipient, message, postStatuses, advanceTime } =
     await sendStartMessage();

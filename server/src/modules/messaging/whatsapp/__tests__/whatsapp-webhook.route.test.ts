@@ -8,12 +8,12 @@ import {
 } from '../../../../../test/support/whatsapp-stub.ts';
 import { REPLY_TEXTS } from '../../../../domain/index.ts';
 
-const PHONE = '+15550100001';
+const PHONE_E164 = '+15550100001';
 
 function buildStopMessage(overrides = {}) {
   return {
     id: `wamid.${randomUUID()}`,
-    from: PHONE.slice(1),
+    from: PHONE_E164.slice(1),
     timestamp: '1799000000',
     type: 'text',
     text: { body: 'STOP' },
@@ -67,7 +67,9 @@ describe('the signature', () => {
         listOutboxRows,
         listOptedOutNumbers,
       } = await buildMessagingApp();
-      await (await createRecipient('whatsapp', PHONE)).sendMessages('start');
+      await (
+        await createRecipient('whatsapp', PHONE_E164)
+      ).sendMessages('start');
       const rowsBefore = await listOutboxRows();
       const value = {
         messages: [buildStopMessage()],
@@ -111,7 +113,7 @@ describe('STOP', () => {
     await messaging.drain();
 
     expect(whatsApp.messages).toMatchObject([
-      { to: PHONE, templateName: null, text: REPLY_TEXTS.stop },
+      { to: PHONE_E164, templateName: null, text: REPLY_TEXTS.stop },
     ]);
   });
 
@@ -126,7 +128,7 @@ describe('STOP', () => {
       }),
     );
 
-    expect(await listOptedOutNumbers()).toEqual([PHONE]);
+    expect(await listOptedOutNumbers()).toEqual([PHONE_E164]);
   });
 
   it('does not undo a START with a later timestamp', async () => {
@@ -188,7 +190,7 @@ describe('STOP', () => {
   it('is matched on the user id of an earlier status when it has no number', async () => {
     const { app, whatsApp, createRecipient, listOptedOutNumbers } =
       await buildMessagingApp();
-    await (await createRecipient('whatsapp', PHONE)).sendMessages('start');
+    await (await createRecipient('whatsapp', PHONE_E164)).sendMessages('start');
     const status = {
       status: 'delivered',
       biz_opaque_callback_data: whatsApp.messages[0]?.id,
@@ -200,6 +202,6 @@ describe('STOP', () => {
       buildStopWebhook({ from: undefined, from_user_id: 'US.1234567890' }),
     );
 
-    expect(await listOptedOutNumbers()).toEqual([PHONE]);
+    expect(await listOptedOutNumbers()).toEqual([PHONE_E164]);
   });
 });
