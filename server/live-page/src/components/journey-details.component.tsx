@@ -8,7 +8,8 @@ import { getTravellerName } from '../status/status.ts';
 import { AlertActions } from './alert-actions.component.tsx';
 import { CheckInCountdown } from './check-in-countdown.component.tsx';
 import { JourneyProgress } from './journey-progress.component.tsx';
-import { PositionAge, PositionRow } from './position-row.component.tsx';
+import { PositionAge } from './position-age.component.tsx';
+import { PositionRow } from './position-row.component.tsx';
 import { TravelRows } from './travel-rows.component.tsx';
 
 function Footnote({ journey }: { journey: OpenShareState }): VNode {

@@ -33,7 +33,7 @@ export function LiveMap({
   const insets = useMapInsets(viewportRef);
   const { route, isLoading: isRouteLoading } = useRoute(sharePath, journey);
 
-  // An alert or a check-in brings the camera back from wherever the viewer left it.
+  // A change of state resets a camera that the viewer has panned.
   useEffect(() => setIsFollowing(true), [journey.state]);
 
   useEffect(() => {

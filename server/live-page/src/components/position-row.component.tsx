@@ -3,20 +3,12 @@ import { useState } from 'preact/hooks';
 import { formatDistance } from '../../../src/domain/format/distance.ts';
 import { formatCoordinates } from '../../../src/domain/messages/render-message.ts';
 import type { OpenShareState } from '../api/api.types.ts';
-import { useServerTime } from '../hooks/use-server-time.hook.ts';
-import { formatAge, formatPercentage } from '../status/format.ts';
+import { formatPercentage } from '../status/format.ts';
 import { DetailRow } from './detail-row.component.tsx';
 import { Icon } from './icon.component.tsx';
+import { PositionAge } from './position-age.component.tsx';
 
 const COPY_CONFIRMATION_MS = 3000;
-
-export function PositionAge({ recordedAt }: { recordedAt: string }): VNode {
-  return (
-    <time dateTime={recordedAt}>
-      {formatAge(useServerTime() - Date.parse(recordedAt))}
-    </time>
-  );
-}
 
 function CopyButton({ coordinates }: { coordinates: string }): VNode {
   const [isCopied, setIsCopied] = useState(false);

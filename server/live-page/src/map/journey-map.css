@@ -24,7 +24,7 @@
   --accuracy-color: 220 38 38;
 }
 
-/* The accuracy circle is part of the marker, so that the two glide together. */
+/* The accuracy circle is part of the marker, so that one animation moves both. */
 .position-marker::before {
   content: '';
   position: absolute;

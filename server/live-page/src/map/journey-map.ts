@@ -25,7 +25,7 @@ const CAMERA_DURATION_MS = 700;
 
 setWorkerUrl(workerUrl);
 
-export interface JourneyMapOptions {
+interface JourneyMapOptions {
   isInteractive: boolean;
   hasZoomButtons?: boolean;
   onPanStart?(): void;

@@ -1,5 +1,5 @@
 import type { Map as MapLibreMap } from 'maplibre-gl';
-import { createGlidingMarker } from './gliding-marker.ts';
+import { createAnimatedMarker } from './animated-marker.ts';
 import type { MapScene } from './map-scene.ts';
 
 /** At the equator, with MapLibre's 512 px tiles. */
@@ -32,8 +32,8 @@ function getPositionClassName({
 export function createJourneyMarkers(
   map: MapLibreMap,
 ): (scene: MapScene) => void {
-  const updateDestinationMarker = createGlidingMarker(map);
-  const updatePositionMarker = createGlidingMarker(map);
+  const updateDestinationMarker = createAnimatedMarker(map);
+  const updatePositionMarker = createAnimatedMarker(map);
   let position: MapScene['position'];
 
   function scaleAccuracyCircle(): void {

@@ -14,7 +14,7 @@ export interface Notice {
   text: string;
 }
 
-/** Measured at the reply's `serverTime`, so that the viewer's lost connection is not blamed on the traveller's phone. */
+/** Measured at the reply's `serverTime`, so that the viewer's lost connection does not count as a stale position. */
 export function isPositionStale({
   position,
   serverTime,

@@ -144,7 +144,7 @@ export function describeStatus({
   }
 }
 
-/** A background tab must not reassure with a state that it can no longer confirm. An alert stays. */
+/** After a failed poll the title omits the state, which may be out of date, unless it is an alert. */
 export function describeTab(status: Status, hasPollFailed: boolean): TabStatus {
   if (hasPollFailed && status.kind !== 'escalated') {
     return { title: 'No connection · Waylight', tone: 'warning' };

@@ -106,6 +106,14 @@ it('ignores a reply that arrives after the reply to a later request', async () =
   expect(results.at(-1)?.shareState?.state).toBe('escalated');
 });
 
+it("measures the offset of a viewer's clock that is 1 min slow", async () => {
+  vi.setSystemTime(Date.parse(SERVER_TIME) - 60_000);
+
+  const { results } = await startPoller();
+
+  expect(results).toMatchObject([{ clockOffsetMs: 60_000 }]);
+});
+
 it('stops polling once the journey has ended', async () => {
   const { fetchMock, refreshState } = await startPoller();
   fetchMock.mockResolvedValueOnce(Response.json({ state: 'ended' }));

@@ -1,14 +1,11 @@
 import { type Map as MapLibreMap, Marker } from 'maplibre-gl';
 import type { LatLng } from '../../../src/domain/location.ts';
 
-const GLIDE_DURATION_MS = 900;
+const ANIMATION_DURATION_MS = 900;
 
-export type UpdateMarker = (
-  location: LatLng | undefined,
-  className: string,
-) => void;
+type UpdateMarker = (location: LatLng | undefined, className: string) => void;
 
-export function createGlidingMarker(map: MapLibreMap): UpdateMarker {
+export function createAnimatedMarker(map: MapLibreMap): UpdateMarker {
   const element = document.createElement('div');
   const icon = element.appendChild(document.createElement('div'));
   const marker = new Marker({ element, subpixelPositioning: true });
@@ -24,7 +21,7 @@ export function createGlidingMarker(map: MapLibreMap): UpdateMarker {
       icon.animate(
         { translate: [`${x}px ${y}px`, '0 0'] },
         {
-          duration: GLIDE_DURATION_MS,
+          duration: ANIMATION_DURATION_MS,
           easing: 'ease-in-out',
           composite: 'add',
         },
