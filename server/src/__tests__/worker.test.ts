@@ -57,9 +57,11 @@ it('finishes the current run before it stops', async () => {
   const onStopped = vi.fn();
 
   startWorker(createSlowRun(10)).stop().then(onStopped);
-  await vi.advanceTimersByTimeAsync(9);
 
+  await vi.advanceTimersByTimeAsync(9);
   expect(onStopped).not.toHaveBeenCalled();
+  await vi.advanceTimersByTimeAsync(1);
+  expect(onStopped).toHaveBeenCalledOnce();
 });
 
 it.each([

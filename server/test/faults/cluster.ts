@@ -1,4 +1,4 @@
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { insertPlaces } from '../../src/modules/places/place-import.repository.ts';
 import { startDatabaseProxy } from '../support/database-proxy.ts';
 import { DESTINATION } from '../support/journey.factory.ts';
@@ -69,4 +69,12 @@ export async function startCluster(processCount: number, extraSettings = {}) {
       return messages.map(({ id }) => id);
     },
   };
+}
+
+export async function waitForEmptyOutbox({ testApp }: Cluster) {
+  const unsentMessages = testApp.database
+    .selectFrom('outboundMessages')
+    .select('id')
+    .where('nextAttemptAt', 'is not', null);
+  await expect.poll(() => unsentMessages.execute()).toEqual([]);
 }

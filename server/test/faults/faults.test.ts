@@ -1,9 +1,9 @@
 import PQueue from 'p-queue';
 import { expect, it } from 'vitest';
-import { getStatus } from '../support/http-client.ts';
-import { type Cluster, startCluster } from './cluster.ts';
+import { getStatusCode } from '../support/http-client.ts';
+import { type Cluster, startCluster, waitForEmptyOutbox } from './cluster.ts';
 import { type Fault, FAULTS } from './faults.ts';
-import { startTraveller, type Traveller } from './traveller.ts';
+import { startTravellers, type Traveller } from './traveller.ts';
 
 const JOURNEY_COUNT = 100;
 const ROUND_COUNT = 10;
@@ -23,14 +23,6 @@ function listAlerts(
       ({ to, text }) =>
         phoneNumbers.includes(to) && text.includes('may need help'),
     );
-}
-
-async function waitForEmptyOutbox({ testApp }: Cluster) {
-  const unsentMessages = testApp.database
-    .selectFrom('outboundMessages')
-    .select('id')
-    .where('nextAttemptAt', 'is not', null);
-  await expect.poll(() => unsentMessages.execute()).toEqual([]);
 }
 
 async function uploadPointsDuring(
@@ -111,11 +103,7 @@ it.each(FAULTS)('loses no point and no alert to $name', async fault => {
     MESSAGE_TIMEOUT_MS: 1000,
     ...fault.settings,
   });
-  const travellers = [];
-  for (let index = 0; index < JOURNEY_COUNT; index++) {
-    travellers.push(await startTraveller(cluster, index));
-  }
-  await waitForEmptyOutbox(cluster);
+  const travellers = await startTravellers(cluster, JOURNEY_COUNT);
 
   const repeatableIds = [];
   for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex++) {
@@ -139,7 +127,7 @@ it.each(FAULTS)('loses no point and no alert to $name', async fault => {
   const repeatedIds = listRepeatedIds(cluster, fault);
   expect(repeatedIds.filter(id => !repeatableIds.includes(id))).toEqual([]);
   for (const { origin } of cluster.servers) {
-    await expect.poll(() => getStatus(`${origin}/health`)).toBe(200);
+    await expect.poll(() => getStatusCode(`${origin}/health`)).toBe(200);
   }
   console.log(
     `${fault.name}: ${recipientCount} alerts sent, ${repeatedIds.length} repeated messages`,

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import type { Cluster } from './cluster.ts';
 
-export interface Round extends Cluster {
+interface Round extends Cluster {
   roundIndex: number;
   /** Resolves once a provider has received an alert of this round. */
   waitForAlertAttempt(): Promise<void>;

@@ -4,7 +4,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/database-admin.ts';
 import { systemClock } from '../../src/clock.ts';
 import { findFreePort } from '../support/free-port.ts';
-import { getStatus } from '../support/http-client.ts';
+import { getStatusCode } from '../support/http-client.ts';
 import { runJourneyScenario } from '../support/journey-scenario.ts';
 import { startProviderStubs } from '../support/provider-stubs.ts';
 import { startCluster } from './cluster.ts';
@@ -28,7 +28,7 @@ async function prepareEmptyDeployment() {
 }
 
 /** Sends `request` and, like a phone that lost its signal, nothing more after the server's first reply. */
-async function openSilentConnection(origin, request) {
+async function openStalledConnection(origin, request) {
   const socket = connect(new URL(origin).port, '127.0.0.1').on(
     'error',
     () => {},
@@ -57,7 +57,7 @@ it('serves a whole journey after two processes start together on an empty databa
   const livePage = await (await fetch(peer.origin + linkPath)).text();
   const [scriptPath] = livePage.match(/\/assets\/[\w.-]+\.js/);
   const statuses = [scriptPath, selfiePath, '/health'].map(path =>
-    getStatus(peer.origin + path),
+    getStatusCode(peer.origin + path),
   );
   expect(await Promise.all(statuses)).toEqual([200, 200, 200]);
 });
@@ -85,7 +85,7 @@ it('serves the metrics on METRICS_PORT only', async () => {
   expect(metrics).toContain('waylight_deadline_lateness_seconds');
   expect(metrics).toContain('waylight_oldest_unsent_alert_age_seconds 0');
   expect(metrics).toContain('waylight_worker_healthy{worker="retention"} 1');
-  expect(await getStatus(`${origin}/metrics`)).toBe(404);
+  expect(await getStatusCode(`${origin}/metrics`)).toBe(404);
 });
 
 describe('on SIGTERM', () => {
@@ -118,11 +118,11 @@ describe('on SIGTERM', () => {
     expect(await server.stopProcess('SIGTERM')).toBe(0);
   });
 
-  it('stops cleanly although clients have gone silent', async () => {
+  it('stops cleanly although clients are unresponsive', async () => {
     const [server] = (await startCluster(1)).servers;
     await Promise.all(
       UNFINISHED_REQUESTS.map(request =>
-        openSilentConnection(server.origin, request),
+        openStalledConnection(server.origin, request),
       ),
     );
 

@@ -4,7 +4,7 @@ import { CHANNELS } from '../../src/domain/index.ts';
 import { createHttpClient } from '../support/http-client.ts';
 import { buildStartRequest, ORIGIN } from '../support/journey.factory.ts';
 import { createTrustedPerson, createUser } from '../support/user.factory.ts';
-import type { Cluster } from './cluster.ts';
+import { type Cluster, waitForEmptyOutbox } from './cluster.ts';
 
 const RETRY_OPTIONS = { interval: 200, timeout: 120_000 };
 
@@ -38,6 +38,17 @@ export async function startTraveller(
     }, RETRY_OPTIONS);
   }
 
+  function reportCheckIn(outcome: 'pending' | 'ok') {
+    return postUntilAccepted(`/journeys/${journeyId}/checkin`, {
+      outcome,
+      sequenceNumber: 1,
+    });
+  }
+
+  async function expireCheckIn() {
+    await testApp.pool.query(EXPIRE_CHECK_IN_SQL, [journeyId]);
+  }
+
   await postUntilAccepted(
     '/journeys',
     buildStartRequest({
@@ -59,13 +70,24 @@ export async function startTraveller(
     },
     sendAlert: () =>
       postUntilAccepted(`/journeys/${journeyId}/alert`, { id: randomUUID() }),
+    reportCheckIn,
+    expireCheckIn,
     /** Leaves the alert to a monitor. */
     async missCheckIn() {
-      await postUntilAccepted(`/journeys/${journeyId}/checkin`, {
-        outcome: 'pending',
-        sequenceNumber: 1,
-      });
-      await testApp.pool.query(EXPIRE_CHECK_IN_SQL, [journeyId]);
+      await reportCheckIn('pending');
+      await expireCheckIn();
     },
   };
+}
+
+export async function startTravellers(
+  cluster: Cluster,
+  travellerCount: number,
+) {
+  const travellers: Traveller[] = [];
+  for (let index = 0; index < travellerCount; index++) {
+    travellers.push(await startTraveller(cluster, index));
+  }
+  await waitForEmptyOutbox(cluster);
+  return travellers;
 }

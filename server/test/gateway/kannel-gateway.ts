@@ -1,11 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { type AddressInfo, createServer } from 'node:net';
-import { tmpdir } from 'node:os';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
+import { findFreePort } from '../support/free-port.ts';
+import { getStatusCode } from '../support/http-client.ts';
 import { PROVIDER_CREDENTIALS } from '../support/provider-credentials.ts';
+import { createTemporaryDirectory } from '../support/temporary-directory.ts';
 import { parseReceivedMessages } from './fakesmsc-output.ts';
 
 const EXAMPLE_CONFIG_URL = new URL(
@@ -18,14 +19,13 @@ const PORT_NAMES = ['admin', 'smsbox', 'sendsms', 'smsc', 'app'] as const;
 type Ports = Record<(typeof PORT_NAMES)[number], number>;
 
 export async function findFreePorts() {
-  const servers = PORT_NAMES.map(() => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(servers.map(server => once(server, 'listening')));
-  const entries = servers.map((server, index) => [
-    PORT_NAMES[index],
-    (server.address() as AddressInfo).port,
-  ]);
-  await Promise.all(servers.map(server => once(server.close(), 'close')));
-  return Object.fromEntries(entries) as Ports;
+  const ports = new Set<number>();
+  while (ports.size < PORT_NAMES.length) {
+    ports.add(await findFreePort());
+  }
+  return Object.fromEntries(
+    [...ports].map((port, index) => [PORT_NAMES[index], port]),
+  ) as Ports;
 }
 
 /** The example configuration with its values filled in and fakesmsc as the carrier. */
@@ -69,13 +69,12 @@ async function startProcess(executable: string, commandArguments: string[]) {
 
 /** Starts bearerbox, smsbox and fakesmsc for the current test. */
 export async function startKannelGateway(ports: Ports) {
-  const directory = await mkdtemp(join(tmpdir(), 'waylight-kannel-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
+  const directory = await createTemporaryDirectory();
   await Promise.all(['store', 'dlr'].map(name => mkdir(join(directory, name))));
   const configPath = join(directory, 'kannel.conf');
   await writeFile(configPath, await buildConfig(ports, directory));
 
-  const getStatus = async () =>
+  const fetchStatusPage = async () =>
     (
       await fetch(
         `http://127.0.0.1:${ports.admin}/status.txt?password=${STATUS_PASSWORD}`,
@@ -86,7 +85,7 @@ export async function startKannelGateway(ports: Ports) {
     '2',
     configPath,
   ]);
-  await expect.poll(getStatus).toContain('FAKE');
+  await expect.poll(fetchStatusPage).toContain('FAKE');
   const smsbox = await startProcess('/usr/sbin/smsbox', [
     '-v',
     '2',
@@ -98,11 +97,9 @@ export async function startKannelGateway(ports: Ports) {
     '-r',
     String(ports.smsc),
   ]);
-  await expect.poll(getStatus).toMatch(/smsbox:.*FAKE:\d+ \(online/s);
+  await expect.poll(fetchStatusPage).toMatch(/smsbox:.*FAKE:\d+ \(online/s);
   await expect
-    .poll(
-      async () => (await fetch(`http://127.0.0.1:${ports.sendsms}/`)).status,
-    )
+    .poll(() => getStatusCode(`http://127.0.0.1:${ports.sendsms}/`))
     .toBe(404);
 
   return {

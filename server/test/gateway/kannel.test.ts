@@ -10,7 +10,7 @@ import { buildContent } from '../support/message-content.factory.ts';
 import { buildMessagingApp } from '../support/messaging-app.ts';
 import { findFreePorts, startKannelGateway } from './kannel-gateway.ts';
 
-const PHONE = '+15550100001';
+const PHONE_E164 = '+15550100001';
 
 async function startAppWithGateway(providerSettings = {}) {
   const ports = await findFreePorts();
@@ -23,7 +23,7 @@ async function startAppWithGateway(providerSettings = {}) {
   });
   await server.app.listen({ host: '127.0.0.1', port: ports.app });
   const gateway = await startKannelGateway(ports);
-  const recipient = await server.createRecipient('sms', PHONE);
+  const recipient = await server.createRecipient('sms', PHONE_E164);
   server.messaging.dispatcher.start();
   return { ...server, gateway, recipient };
 }
@@ -31,11 +31,11 @@ async function startAppWithGateway(providerSettings = {}) {
 it('sends a sign-in code as one GSM-7 segment', async () => {
   const { messaging, gateway } = await startAppWithGateway();
 
-  messaging.sendSignInCode(PHONE, '482913');
+  messaging.sendSignInCode(PHONE_E164, '482913');
 
   await expect.poll(gateway.getMessages).toEqual([
     {
-      to: PHONE,
+      to: PHONE_E164,
       text: renderSignInCode('482913'),
       coding: 'gsm7',
       segmentCount: 1,
@@ -75,7 +75,9 @@ it.each([
 
   await expect
     .poll(gateway.getMessages)
-    .toMatchObject([{ to: PHONE, text: renderMessage(content).text, coding }]);
+    .toMatchObject([
+      { to: PHONE_E164, text: renderMessage(content).text, coding },
+    ]);
 });
 
 it('marks a message delivered on its delivery report', async () => {
@@ -95,7 +97,7 @@ it.each([
   'confirms an inbound %s, and sends that number nothing more',
   async (_description, content) => {
     const { gateway, recipient } = await startAppWithGateway();
-    gateway.sendInboundMessage(PHONE, content);
+    gateway.sendInboundMessage(PHONE_E164, content);
     await expect.poll(gateway.getMessages).toHaveLength(1);
 
     await recipient.enqueueMessages('alert');
@@ -104,7 +106,7 @@ it.each([
       .poll(recipient.getStatus)
       .toMatchObject({ status: 'optedOut' });
     expect(gateway.getMessages()).toMatchObject([
-      { to: PHONE, text: REPLY_TEXTS.stop },
+      { to: PHONE_E164, text: REPLY_TEXTS.stop },
     ]);
   },
 );

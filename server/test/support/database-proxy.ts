@@ -10,7 +10,7 @@ function connectToDatabase(databaseUrl: string) {
     : connect({ host, port, noDelay: true });
 }
 
-/** A loopback TCP proxy to `databaseUrl`, until the current test ends. Its faults spare later connections. */
+/** A loopback TCP proxy to `databaseUrl`, until the current test ends. A fault affects only the open connections. */
 export async function startDatabaseProxy(databaseUrl: string) {
   const sockets = new Set<Socket>();
   const frozenSockets = new Set<Socket>();

@@ -22,7 +22,7 @@ export function createWay(id: number, refs: number[], tags?: OsmTags): OsmWay {
   return { type: 'way', id, refs, tags };
 }
 
-/** The least that an extract can hold: way 1, with nodes 1 and 2. */
+/** The smallest valid extract: way 1, with nodes 1 and 2. */
 export function createStreetElements(name = 'Test Street') {
   return [
     ...createNodes(1, [

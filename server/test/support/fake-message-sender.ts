@@ -4,7 +4,7 @@ import type {
   OutgoingMessage,
 } from '../../src/modules/messaging/message-sender.ts';
 
-export type RecordedMessage = Pick<
+type RecordedMessage = Pick<
   OutgoingMessage,
   'to' | 'channel' | 'kind' | 'text'
 >;

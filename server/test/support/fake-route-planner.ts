@@ -6,7 +6,7 @@ import type {
 
 type RouteOutcome = 'route' | 'noRoute' | 'failure';
 
-export interface FakeRoutePlanner extends RoutePlanner {
+interface FakeRoutePlanner extends RoutePlanner {
   requests: RouteRequest[];
   setOutcome(outcome: RouteOutcome): void;
 }

@@ -22,7 +22,7 @@ export function createHttpClient(origin: string, token?: string) {
   };
 }
 
-export async function getStatus(url: string) {
+export async function getStatusCode(url: string) {
   const response = await fetch(url);
   await response.body?.cancel();
   return response.status;

@@ -11,6 +11,7 @@ import type {
   JourneyStatus,
 } from '../../src/modules/journeys/journey.schema.ts';
 import type { User } from '../../src/modules/users/user.schema.ts';
+import { parseReply } from './parse-reply.ts';
 import { buildTestApp, type TestApp } from './test-app.ts';
 import { createTrustedPerson, createUser } from './user.factory.ts';
 
@@ -42,18 +43,6 @@ export function buildStartRequest(
     timeZone: 'Europe/London',
     ...fields,
   };
-}
-
-function parseReply<Reply>(response: {
-  statusCode: number;
-  body: string;
-}): Reply {
-  if (response.statusCode >= 300) {
-    throw new Error(
-      `Expected a 2xx status, received ${response.statusCode}: ${response.body}`,
-    );
-  }
-  return JSON.parse(response.body);
 }
 
 export type TestJourney = Awaited<ReturnType<typeof createJourney>>;

@@ -2,7 +2,7 @@ import type { IncomingMessage } from 'node:http';
 import { PROVIDER_CREDENTIALS } from './provider-credentials.ts';
 import { startStubServer } from './stub-server.ts';
 
-export interface KannelStubMessage {
+interface KannelStubMessage {
   /** The outbox id, from `dlr-url`. Null for a sign-in code. */
   id: string | null;
   to: string;

@@ -6,7 +6,7 @@ const BASE = {
   timeZone: 'Atlantic/Canary',
 };
 const SHARE_URL = 'https://waylight.test/t/abcdefghijklmnopqrstuvwxyzABCDEF';
-const TRAVELLER_PHONE = '+447700900123';
+const TRAVELLER_PHONE_E164 = '+447700900123';
 
 const CONTENTS: { [Content in MessageContent as Content['kind']]: Content } = {
   start: {
@@ -20,7 +20,7 @@ const CONTENTS: { [Content in MessageContent as Content['kind']]: Content } = {
     ...BASE,
     kind: 'alert',
     cause: 'stop',
-    travellerPhoneE164: TRAVELLER_PHONE,
+    travellerPhoneE164: TRAVELLER_PHONE_E164,
     composedAt: BASE.occurredAt,
     position: {
       lat: 28.141234,
@@ -43,7 +43,7 @@ const CONTENTS: { [Content in MessageContent as Content['kind']]: Content } = {
     ...BASE,
     kind: 'ended',
     hasUnresolvedAlert: false,
-    travellerPhoneE164: TRAVELLER_PHONE,
+    travellerPhoneE164: TRAVELLER_PHONE_E164,
   },
 };
 

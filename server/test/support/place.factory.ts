@@ -1,11 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll } from 'vitest';
-import { cloneTemplateDatabase } from './test-database.ts';
-import {
-  createDatabase,
-  createPool,
-  type Database,
-} from '../../src/database/connection.ts';
+import type { Database } from '../../src/database/connection.ts';
 import { movePosition } from '../../src/domain/index.ts';
 import {
   getBounds,
@@ -30,7 +24,7 @@ export function getLocation(eastM: number, northM: number) {
   );
 }
 
-function toPosition(offset: Offset): Position {
+export function convertToPosition(offset: Offset): Position {
   const { lat, lng } = getLocation(...offset);
   return [lng, lat];
 }
@@ -39,13 +33,19 @@ export function createPoint(
   tags: OsmTags,
   offset: Offset = [0, 0],
 ): OsmFeature {
-  return { tags, geometry: { type: 'Point', coordinates: toPosition(offset) } };
+  return {
+    tags,
+    geometry: { type: 'Point', coordinates: convertToPosition(offset) },
+  };
 }
 
 export function createLine(tags: OsmTags, ...offsets: Offset[]): OsmFeature {
   return {
     tags,
-    geometry: { type: 'LineString', coordinates: offsets.map(toPosition) },
+    geometry: {
+      type: 'LineString',
+      coordinates: offsets.map(convertToPosition),
+    },
   };
 }
 
@@ -63,7 +63,10 @@ export function createRectangle(
   ];
   return {
     tags,
-    geometry: { type: 'MultiPolygon', coordinates: [[ring.map(toPosition)]] },
+    geometry: {
+      type: 'MultiPolygon',
+      coordinates: [[ring.map(convertToPosition)]],
+    },
   };
 }
 
@@ -89,15 +92,4 @@ export async function importFeatures(
     importedAt: new Date(0),
   });
   return importPlaces(database, id, { bounds, features });
-}
-
-/** A database for all tests of a file. Call it at the top level. */
-export async function createFileDatabase() {
-  const clone = await cloneTemplateDatabase();
-  const pool = createPool(clone.url, 4);
-  afterAll(async () => {
-    await pool.end();
-    await clone.drop();
-  });
-  return createDatabase(pool);
 }

@@ -20,7 +20,7 @@ interface StubProtocol<Message> {
   buildReply(message: Message, request: IncomingMessage): StubReply;
 }
 
-export interface StubServer<Message> {
+interface StubServer<Message> {
   url: string;
   /** The message of every request, oldest first. */
   attempts: Message[];

@@ -1,7 +1,8 @@
-import { inject, onTestFinished } from 'vitest';
+import { afterAll, inject, onTestFinished } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/database-admin.ts';
 import { createConfig } from '../../src/config.ts';
 import { createServerContext } from '../../src/context.ts';
+import { createDatabase, createPool } from '../../src/database/connection.ts';
 import { createLogger } from '../../src/logger.ts';
 import { createFakeClock, type FakeClock } from './fake-clock.ts';
 
@@ -36,4 +37,15 @@ export async function createTestContext({
     await clone?.drop();
   });
   return { ...context, clock, logLines };
+}
+
+/** A database for all tests of a file. Call it at the top level. */
+export async function createFileDatabase() {
+  const clone = await cloneTemplateDatabase();
+  const pool = createPool(clone.url, 4);
+  afterAll(async () => {
+    await pool.end();
+    await clone.drop();
+  });
+  return createDatabase(pool);
 }

@@ -10,13 +10,14 @@ import {
 } from '../../src/modules/users/user.repository.ts';
 import type { User } from '../../src/modules/users/user.schema.ts';
 import { generateToken, hashToken } from '../../src/tokens.ts';
+import { parseReply } from './parse-reply.ts';
 import type { TestApp } from './test-app.ts';
 
 let phoneNumberCount = 0;
 
+/** Cycles through 1,000 fictional numbers. Test files share the counter, so no test may hard-code one of them. */
 export function generatePhoneNumber() {
-  phoneNumberCount += 1;
-  return `+4477009${String(phoneNumberCount).padStart(5, '0')}`;
+  return `+${441632960000 + (phoneNumberCount++ % 1000)}`;
 }
 
 export type TestUser = Awaited<ReturnType<typeof createUser>>;
@@ -67,10 +68,5 @@ export async function createTrustedPerson(
     channel: 'whatsapp',
     ...fields,
   });
-  if (response.statusCode !== 201) {
-    throw new Error(
-      `POST /trusted-people answered ${response.statusCode}: ${response.body}`,
-    );
-  }
-  return response.json<TrustedPerson>();
+  return parseReply<TrustedPerson>(response);
 }

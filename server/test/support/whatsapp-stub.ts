@@ -15,7 +15,7 @@ const {
   WHATSAPP_APP_SECRET,
 } = PROVIDER_CREDENTIALS;
 
-export interface WhatsAppStubMessage {
+interface WhatsAppStubMessage {
   /** The outbox id, from `biz_opaque_callback_data`. */
   id: string;
   to: string;

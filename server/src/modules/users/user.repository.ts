@@ -3,7 +3,9 @@ import { ApiError } from '../../errors.ts';
 import type { User } from './user.schema.ts';
 
 /** The account was deleted after the request was authenticated. */
-const createDeletedUserError = (): ApiError => new ApiError('unauthorized');
+function createDeletedUserError(): ApiError {
+  return new ApiError('unauthorized');
+}
 
 export function findOrCreateUser(
   database: Database,

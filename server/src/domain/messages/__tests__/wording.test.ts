@@ -1,23 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
+import { buildContent } from '../../../../test/support/message-content.factory.ts';
+import { getTemplateBody } from '../../../../test/support/whatsapp-stub.ts';
 import { MAX_NAME_LENGTH, MAX_PLACE_LABEL_LENGTH } from '../../limits.ts';
 import { renderMessage } from '../index.ts';
-import {
-  MESSAGE_WORDINGS,
-  PLACEHOLDER_PATTERN,
-  type TemplateName,
-} from '../wording.ts';
-import { buildContent } from '../../../../test/support/message-content.factory.ts';
-
-/** The body that an operator registers with Meta, which must not begin with a variable. */
-function getTemplateBody(templateName: TemplateName): string {
-  let variableCount = 0;
-  const body = MESSAGE_WORDINGS[templateName].replace(
-    PLACEHOLDER_PATTERN,
-    () => `{{${++variableCount}}}`,
-  );
-  return `Waylight: ${body}`;
-}
+import { MESSAGE_WORDINGS, type TemplateName } from '../wording.ts';
 
 const TEMPLATES = (Object.keys(MESSAGE_WORDINGS) as TemplateName[]).map(
   name => ({ name, body: getTemplateBody(name) }),

@@ -1,4 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createJourney } from '../../../../test/support/journey.factory.ts';
+import { consumeAllUsesButOne } from '../../../../test/support/rate-limit.ts';
+import { findTablesContaining } from '../../../../test/support/table-reader.ts';
 import {
   buildPeerApp,
   buildTestApp,
@@ -6,10 +9,6 @@ import {
 } from '../../../../test/support/test-app.ts';
 import { createUser } from '../../../../test/support/user.factory.ts';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/index.ts';
-import {
-  consumeRateLimit,
-  RATE_LIMITS,
-} from '../../rate-limits/rate-limit.service.ts';
 
 const PHONE_NUMBER = '+447700900123';
 
@@ -48,21 +47,6 @@ function verifyWrongCodes(code, tryCount) {
   );
 }
 
-async function consumeAllUsesButOne(limitName, subject) {
-  for (
-    let useCount = 1;
-    useCount < RATE_LIMITS[limitName].maxUseCount;
-    useCount++
-  ) {
-    await consumeRateLimit(
-      testApp.database,
-      limitName,
-      subject,
-      testApp.clock.getCurrentTime(),
-    );
-  }
-}
-
 describe('POST /auth/code', () => {
   it('sends a 6-digit code by SMS', async () => {
     await requestCode();
@@ -79,14 +63,7 @@ describe('POST /auth/code', () => {
   it('does not store the code', async () => {
     const code = await requestCode();
 
-    expect(
-      Object.values(
-        await testApp.database
-          .selectFrom('signInCodes')
-          .selectAll()
-          .executeTakeFirst(),
-      ),
-    ).not.toContain(code);
+    expect(await findTablesContaining(testApp.pool, [code])).toEqual([]);
   });
 
   it('names the cause when the country code is missing', async () => {
@@ -103,7 +80,7 @@ describe('POST /auth/code', () => {
     ['dailySignInCodesPerNumber', PHONE_NUMBER],
     ['signInCodesPerAddress', '127.0.0.1'],
   ])('enforces %s across processes', async (limitName, subject) => {
-    await consumeAllUsesButOne(limitName, subject);
+    await consumeAllUsesButOne(testApp, limitName, subject);
 
     const lastAllowed = await postCodeRequest();
     const firstRefused = await postCodeRequest(
@@ -117,7 +94,7 @@ describe('POST /auth/code', () => {
   });
 
   it('sends codes again once the window has passed', async () => {
-    await consumeAllUsesButOne('signInCodesPerNumber', PHONE_NUMBER);
+    await consumeAllUsesButOne(testApp, 'signInCodesPerNumber', PHONE_NUMBER);
     await postCodeRequest();
 
     await testApp.advanceClock(HOUR_MS);
@@ -141,14 +118,7 @@ describe('POST /auth/verify', () => {
   it('does not store the token', async () => {
     const { token } = (await verifyCode(await requestCode())).json();
 
-    expect(
-      Object.values(
-        await testApp.database
-          .selectFrom('sessions')
-          .selectAll()
-          .executeTakeFirst(),
-      ),
-    ).not.toContain(token);
+    expect(await findTablesContaining(testApp.pool, [token])).toEqual([]);
   });
 
   it('opens the same account for another spelling of the number', async () => {
@@ -227,5 +197,14 @@ describe('POST /auth/logout', () => {
     await user.sendRequest('POST', '/auth/logout');
 
     expect((await user.sendRequest('GET', '/me')).statusCode).toBe(401);
+  });
+
+  it('is refused during a journey', async () => {
+    const { user } = await createJourney(testApp);
+
+    const response = await user.sendRequest('POST', '/auth/logout');
+
+    expect(response.json().code).toBe('journeyOpen');
+    expect((await user.sendRequest('GET', '/me')).statusCode).toBe(200);
   });
 });

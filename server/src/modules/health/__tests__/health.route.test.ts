@@ -13,10 +13,8 @@ async function buildRunningApp(settings) {
   return { ...testApp, getHealth };
 }
 
-it('answers 200 while everything runs, also past the request limit', async () => {
-  const { getHealth } = await buildRunningApp({ REQUESTS_PER_MINUTE: 1 });
-
-  await getHealth();
+it('answers 200 while everything runs', async () => {
+  const { getHealth } = await buildRunningApp();
 
   expect(await getHealth()).toEqual({
     status: 200,
@@ -26,35 +24,40 @@ it('answers 200 while everything runs, also past the request limit', async () =>
   });
 });
 
+it('is exempt from the request limit', async () => {
+  const { getHealth } = await buildRunningApp({ REQUESTS_PER_MINUTE: 1 });
+  await getHealth();
+
+  expect((await getHealth()).status).toBe(200);
+});
+
 it.for([
   ['monitor', 'journeys'],
   ['dispatcher', 'outbound_messages'],
 ])(
-  'answers 503 while the %s is stuck',
+  'answers 503 while the %s is blocked',
   async ([worker, table], { onTestFinished }) => {
     const { pool, clock, getHealth } = await buildRunningApp();
     const client = await pool.connect();
     onTestFinished(() => client.release(true));
     await client.query(`begin; lock table ${table}`);
-    const countWaiters = async () =>
+    const countBlockedLocks = async () =>
       (
         await client.query(
           'select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))',
         )
       ).rowCount;
-    await expect.poll(countWaiters).toBeGreaterThan(0);
+    await expect.poll(countBlockedLocks).toBeGreaterThan(0);
 
     clock.advanceTime(MINUTE_MS);
 
-    await expect
-      .poll(getHealth)
-      .toEqual({
-        status: 503,
-        database: true,
-        monitor: true,
-        dispatcher: true,
-        [worker]: false,
-      });
+    await expect.poll(getHealth).toEqual({
+      status: 503,
+      database: true,
+      monitor: true,
+      dispatcher: true,
+      [worker]: false,
+    });
   },
 );
 

@@ -82,7 +82,7 @@ describe('POST /journeys/:id/alert', () => {
     expect(await journey.listMessages()).toMatchObject([{ kind: 'arrived' }]);
   });
 
-  it('passes the request limit', async () => {
+  it('is exempt from the request limit', async () => {
     const journey = await createJourney(
       await buildTestApp({ settings: { REQUESTS_PER_MINUTE: 2 } }),
     );

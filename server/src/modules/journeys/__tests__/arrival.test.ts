@@ -83,11 +83,19 @@ describe('an automatic arrival', () => {
 });
 
 describe('POST /journeys/:id/cancel', () => {
-  it('sends one message, with no location', async () => {
+  it('sends one message for a request and its retry', async () => {
+    const { journey } = await buildAppWithJourney();
+
+    await journey.sendCommand('cancel');
+    await journey.sendCommand('cancel');
+
+    expect(await journey.listMessages()).toMatchObject([{ kind: 'ended' }]);
+  });
+
+  it('sends no location', async () => {
     const { journey } = await buildAppWithJourney();
     await journey.uploadPoint();
 
-    await journey.sendCommand('cancel');
     await journey.sendCommand('cancel');
 
     expect(await journey.listMessages()).toMatchObject([

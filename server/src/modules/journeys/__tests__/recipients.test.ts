@@ -88,3 +88,24 @@ describe('deleting a trusted person during a journey', () => {
     expect(await journey.listMessages()).toEqual([]);
   });
 });
+
+describe('editing a trusted person during a journey', () => {
+  it.each([
+    ['number', 'ended', { phoneNumber: '+447700900456' }],
+    ['name', 'active', { name: 'Zoe' }],
+  ])('with a new %s leaves their link %s', async (_field, state, fields) => {
+    const testApp = await buildAppWithJourney();
+    const [{ id, name, phoneE164, channel }] = testApp.journey.trustedPeople;
+
+    const response = await testApp.journey.user.sendRequest(
+      'PUT',
+      `/trusted-people/${id}`,
+      { name, phoneNumber: phoneE164, channel, ...fields },
+    );
+
+    expect(response.statusCode).toBe(200);
+    expect(
+      await getShareState(testApp, getRecipientToken(testApp, phoneE164)),
+    ).toMatchObject({ state });
+  });
+});

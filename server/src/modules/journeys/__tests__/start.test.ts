@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import {
   buildAppWithJourney,
   buildStartRequest,
@@ -8,15 +8,12 @@ import {
   getRecipientToken,
   ORIGIN,
 } from '../../../../test/support/journey.factory.ts';
+import { consumeAllUsesButOne } from '../../../../test/support/rate-limit.ts';
 import { buildTestApp } from '../../../../test/support/test-app.ts';
 import {
   createTrustedPerson,
   createUser,
 } from '../../../../test/support/user.factory.ts';
-import {
-  consumeRateLimit,
-  RATE_LIMITS,
-} from '../../rate-limits/rate-limit.service.ts';
 
 async function buildAppWithTraveller() {
   const testApp = await buildTestApp();
@@ -78,6 +75,17 @@ describe('POST /journeys', () => {
     expect(messageSender.messages).toHaveLength(1);
   });
 
+  it('answers a retry without routing again', async () => {
+    const { journey, services } = await buildAppWithJourney({
+      id: randomUUID(),
+    });
+    const planRoute = vi.spyOn(services.routePlanner, 'planRoute');
+
+    await journey.user.sendRequest('POST', '/journeys', journey.startRequest);
+
+    expect(planRoute).not.toHaveBeenCalled();
+  });
+
   it("refuses the id of another user's journey", async () => {
     const testApp = await buildAppWithTraveller();
     const { id } = await createJourney(testApp);
@@ -90,10 +98,10 @@ describe('POST /journeys', () => {
 
   it("refuses another user's trusted person", async () => {
     const testApp = await buildAppWithTraveller();
-    const stranger = await createTrustedPerson(await createUser(testApp));
+    const foreignPerson = await createTrustedPerson(await createUser(testApp));
 
     const response = await testApp.requestStart({
-      trustedPersonIds: [testApp.person.id, stranger.id],
+      trustedPersonIds: [testApp.person.id, foreignPerson.id],
     });
 
     expect(response.statusCode).toBe(404);
@@ -152,18 +160,7 @@ describe('POST /journeys', () => {
 describe('the daily limit', () => {
   async function startLastAllowedJourney() {
     const testApp = await buildAppWithTraveller();
-    for (
-      let useCount = 1;
-      useCount < RATE_LIMITS.journeysPerUser.maxUseCount;
-      useCount++
-    ) {
-      await consumeRateLimit(
-        testApp.database,
-        'journeysPerUser',
-        testApp.user.id,
-        testApp.clock.getCurrentTime(),
-      );
-    }
+    await consumeAllUsesButOne(testApp, 'journeysPerUser', testApp.user.id);
     return {
       ...testApp,
       url: `/journeys/${(await testApp.requestStart()).json().id}`,
@@ -177,7 +174,7 @@ describe('the daily limit', () => {
     expect((await requestStart()).statusCode).toBe(429);
   });
 
-  it('does not hold back an alert', async () => {
+  it('does not apply to an alert', async () => {
     const { user, url } = await startLastAllowedJourney();
 
     expect((await user.sendRequest('POST', `${url}/alert`)).json().state).toBe(

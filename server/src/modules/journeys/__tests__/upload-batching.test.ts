@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
+import { withLockedJourney } from '../../../../test/support/journey-lock.ts';
 import {
   buildAppWithJourney,
   createJourney,
@@ -72,20 +73,20 @@ describe('concurrent uploads', () => {
 
   it('succeed beside one that the database rejects', async () => {
     const testApp = await buildAppWithTwoJourneys();
-    const [rejectedJourney, journey] = testApp.journeys;
+    const [rejectedJourney, acceptedJourney] = testApp.journeys;
     await testApp.pool.query(
       `alter table location_points add check (journey_id <> '${rejectedJourney.id}')`,
     );
 
     const results = await Promise.allSettled(
-      testApp.journeys.map(each => uploadDirectly(testApp, each)),
+      testApp.journeys.map(journey => uploadDirectly(testApp, journey)),
     );
 
     expect(results.map(({ status }) => status)).toEqual([
       'rejected',
       'fulfilled',
     ]);
-    expect(await journey.listStoredPoints()).toHaveLength(1);
+    expect(await acceptedJourney.listStoredPoints()).toHaveLength(1);
   });
 
   it('do not wait for a locked journey in their batch', async () => {
@@ -93,18 +94,14 @@ describe('concurrent uploads', () => {
     const [lockedJourney, journey] = testApp.journeys;
     let blockedUpload;
 
-    const status = await testApp.database
-      .transaction()
-      .execute(async transaction => {
-        await transaction
-          .selectFrom('journeys')
-          .select('id')
-          .where('id', '=', lockedJourney.id)
-          .forUpdate()
-          .execute();
+    const status = await withLockedJourney(
+      testApp.database,
+      lockedJourney.id,
+      () => {
         blockedUpload = uploadDirectly(testApp, lockedJourney);
         return uploadDirectly(testApp, journey);
-      });
+      },
+    );
     await blockedUpload;
 
     expect(status.state).toBe('active');

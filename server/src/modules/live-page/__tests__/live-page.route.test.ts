@@ -1,9 +1,9 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { createJourney } from '../../../../test/support/journey.factory.ts';
+import { createTemporaryDirectory } from '../../../../test/support/temporary-directory.ts';
 import { buildTestApp } from '../../../../test/support/test-app.ts';
 
 const SCRIPT = 'document.title = "Waylight";';
@@ -14,8 +14,7 @@ const BUILD_FILES = {
 };
 
 async function buildAppWithFiles(files: object = BUILD_FILES) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'waylight-live-page-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
+  const directory = await createTemporaryDirectory();
   await mkdir(path.join(directory, 'assets'));
   for (const [fileName, content] of Object.entries(files)) {
     await writeFile(path.join(directory, fileName), content);

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { withLockedJourney } from '../../../../test/support/journey-lock.ts';
 import { createJourney } from '../../../../test/support/journey.factory.ts';
 import {
   buildPeerApp,
@@ -104,15 +105,9 @@ describe('the monitor', () => {
     const testApp = await buildTestApp();
     const [lockedJourney, journey] = await createPendingJourneys(testApp, 2);
 
-    await testApp.database.transaction().execute(async transaction => {
-      await transaction
-        .selectFrom('journeys')
-        .select('id')
-        .where('id', '=', lockedJourney.id)
-        .forUpdate()
-        .execute();
-      await testApp.advanceClock(MINUTE_MS);
-    });
+    await withLockedJourney(testApp.database, lockedJourney.id, () =>
+      testApp.advanceClock(MINUTE_MS),
+    );
 
     expect(await journey.getState()).toBe('escalated');
   });

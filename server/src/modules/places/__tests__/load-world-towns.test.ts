@@ -3,10 +3,10 @@ import { loadWorldTowns } from '../load-world-towns.ts';
 import { searchPlaces } from '../place-search.service.ts';
 import { describeLocation } from '../reverse-lookup.service.ts';
 import {
-  createFileDatabase,
   createPoint,
   importFeatures,
 } from '../../../../test/support/place.factory.ts';
+import { createFileDatabase } from '../../../../test/support/test-database.ts';
 
 const database = await createFileDatabase();
 

@@ -3,13 +3,13 @@ import type { LatLng } from '../../../domain/index.ts';
 import { searchPlaces } from '../place-search.service.ts';
 import {
   createAddressTags,
-  createFileDatabase,
   createLine,
   createPoint,
   createRectangle,
   getLocation,
   importFeatures,
 } from '../../../../test/support/place.factory.ts';
+import { createFileDatabase } from '../../../../test/support/test-database.ts';
 
 const database = await createFileDatabase();
 

@@ -2,13 +2,13 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { describeLocation } from '../reverse-lookup.service.ts';
 import {
   createAddressTags,
-  createFileDatabase,
   createLine,
   createPoint,
   createRectangle,
   getLocation,
   importFeatures,
 } from '../../../../test/support/place.factory.ts';
+import { createFileDatabase } from '../../../../test/support/test-database.ts';
 
 const database = await createFileDatabase();
 

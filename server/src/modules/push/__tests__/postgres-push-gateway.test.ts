@@ -41,7 +41,7 @@ describe('the PostgreSQL push gateway', () => {
     expect(await payload).toEqual({ type: 'checkInOpened' });
   });
 
-  it('tells subscribers to refresh after a cut connection', async () => {
+  it('sends subscribers journeyChanged after a cut connection', async () => {
     const { readPayload, cutConnection } = await startGateways();
 
     const [payload] = await Promise.all([readPayload(), cutConnection()]);

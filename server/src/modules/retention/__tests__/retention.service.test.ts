@@ -64,6 +64,7 @@ it('keeps the label and the timeline of an expired journey', async () => {
   expect(await testApp.journey.getDetail()).toMatchObject({
     destinationLabel: 'Harbour Park',
     isPositionDataExpired: true,
+    routeGeometry: [],
     events: [{ type: 'started' }, { type: 'arrived' }],
   });
 });

@@ -1,4 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import {
@@ -10,8 +10,8 @@ import {
   onTestFinished,
   vi,
 } from 'vitest';
-import { encodeOsmPbf } from '../../../../dev/sample-town/osm-pbf-encoder.ts';
-import { createFakeClock } from '../../../../test/support/fake-clock.ts';
+import { importBlock } from '../../../../test/support/block-region.ts';
+import { getLocation } from '../../../../test/support/place.factory.ts';
 import { buildTestApp } from '../../../../test/support/test-app.ts';
 import {
   cloneTemplateDatabase,
@@ -23,24 +23,11 @@ import {
   getDistanceM,
   JOURNEY_MODES,
 } from '../../../domain/index.ts';
-import { withDatabase } from '../../../database/connection.ts';
-import { importRegion } from '../../../region-import/import-region.ts';
-import type { OsmElement } from '../../../region-import/osm/osm.types.ts';
-import { getLocation } from '../../../../test/support/place.factory.ts';
 import { getRegionDirectory } from '../../regions/region-directory.ts';
 import type { RouteRequest } from '../route-planner.ts';
 import { buildValhallaQuery, getActor } from '../valhalla-actor.ts';
 import { createValhallaRoutePlanner } from '../valhalla-route-planner.ts';
 
-// A square block with sides of 1 km, and 2 km to its east a street that connects to nothing.
-const NODE_OFFSETS = [
-  [0, 0],
-  [1000, 0],
-  [1000, 1000],
-  [0, 1000],
-  [3000, 0],
-  [3000, 1000],
-];
 const WEST_TO_EAST = {
   origin: getLocation(0, 100),
   destination: getLocation(1000, 100),
@@ -53,38 +40,6 @@ const settings = {
   DATA_DIRECTORY: path.join(rootDirectory, 'shared'),
 };
 let regionId: string;
-
-/** `southSideOneway` of "-1" allows driving only westwards on the block's south side. */
-async function importBlock(
-  { DATABASE_URL, DATA_DIRECTORY }: typeof settings,
-  southSideOneway: string,
-) {
-  const tags = { highway: 'residential' };
-  const elements: OsmElement[] = [
-    ...NODE_OFFSETS.map(([eastM, northM], index) => {
-      const { lat, lng } = getLocation(eastM, northM);
-      return { type: 'node' as const, id: index + 1, lat, lon: lng };
-    }),
-    {
-      type: 'way',
-      id: 1,
-      refs: [1, 2],
-      tags: { ...tags, oneway: southSideOneway },
-    },
-    { type: 'way', id: 2, refs: [2, 3], tags },
-    { type: 'way', id: 3, refs: [3, 4, 1], tags },
-    { type: 'way', id: 4, refs: [5, 6], tags },
-  ];
-  const filePath = path.join(rootDirectory, 'block extract');
-  await writeFile(filePath, encodeOsmPbf(elements));
-  const { region } = await withDatabase(DATABASE_URL, database =>
-    importRegion(
-      { database, clock: createFakeClock(), dataDirectory: DATA_DIRECTORY },
-      filePath,
-    ),
-  );
-  return region.id;
-}
 
 async function planRoute(request: RouteRequest) {
   return createValhallaRoutePlanner(

@@ -163,8 +163,8 @@ describe('GET /t/:token/state', () => {
     const { services, token } = await buildAppWithLink();
 
     const states = await Promise.all(
-      ['\0'.repeat(32), token].map(each =>
-        services.shareLinkService.getState(each),
+      ['\0'.repeat(32), token].map(polledToken =>
+        services.shareLinkService.getState(polledToken),
       ),
     );
 

@@ -14,20 +14,20 @@ beforeEach(async () => {
   user = await createUser(await buildTestApp());
 });
 
-function addPerson(fields = {}) {
+function addTrustedPerson(fields = {}) {
   return user.sendRequest('POST', '/trusted-people', { ...INPUT, ...fields });
 }
 
-async function listPeople() {
+async function listTrustedPeople() {
   return (await user.sendRequest('GET', '/trusted-people')).json()
     .trustedPeople;
 }
 
 describe('POST /trusted-people', () => {
   it('adds an active person', async () => {
-    await addPerson();
+    await addTrustedPerson();
 
-    expect(await listPeople()).toMatchObject([
+    expect(await listTrustedPeople()).toMatchObject([
       {
         name: 'Jo',
         phoneE164: '+447700900456',
@@ -39,7 +39,7 @@ describe('POST /trusted-people', () => {
   });
 
   it('normalizes a pasted number', async () => {
-    const response = await addPerson({
+    const response = await addTrustedPerson({
       phoneNumber: '\u202A+44 (0)7700 900-456\u202C',
     });
 
@@ -47,22 +47,23 @@ describe('POST /trusted-people', () => {
   });
 
   it('refuses an invalid number', async () => {
-    expect((await addPerson({ phoneNumber: '12ab' })).json().code).toBe(
+    expect((await addTrustedPerson({ phoneNumber: '12ab' })).json().code).toBe(
       'invalidPhoneNumber',
     );
   });
 
   it("refuses the user's own number", async () => {
-    expect((await addPerson({ phoneNumber: user.phoneE164 })).json().code).toBe(
-      'ownPhoneNumber',
-    );
+    expect(
+      (await addTrustedPerson({ phoneNumber: user.phoneE164 })).json().code,
+    ).toBe('ownPhoneNumber');
   });
 
   it('refuses another spelling of a listed number', async () => {
-    await addPerson({ phoneNumber: '+52 55 1234 5678' });
+    await addTrustedPerson({ phoneNumber: '+52 55 1234 5678' });
 
     expect(
-      (await addPerson({ phoneNumber: '+52 1 55 1234 5678' })).json().code,
+      (await addTrustedPerson({ phoneNumber: '+52 1 55 1234 5678' })).json()
+        .code,
     ).toBe('duplicatePhoneNumber');
   });
 
@@ -73,7 +74,8 @@ describe('POST /trusted-people', () => {
     'answers a name of %i characters with %i',
     async (characterCount, statusCode) => {
       expect(
-        (await addPerson({ name: '🙂'.repeat(characterCount) })).statusCode,
+        (await addTrustedPerson({ name: '🙂'.repeat(characterCount) }))
+          .statusCode,
       ).toBe(statusCode);
     },
   );
@@ -90,14 +92,14 @@ describe('PUT /trusted-people/:id', () => {
       channel: 'sms',
     });
 
-    expect(await listPeople()).toMatchObject([
+    expect(await listTrustedPeople()).toMatchObject([
       { name: 'Zoe', channel: 'sms' },
       { name: 'Sam' },
     ]);
   });
 
   it("refuses another person's number", async () => {
-    await addPerson();
+    await addTrustedPerson();
     const person = await createTrustedPerson(user);
 
     const response = await user.sendRequest(
@@ -116,6 +118,6 @@ describe('DELETE /trusted-people/:id', () => {
 
     await user.sendRequest('DELETE', `/trusted-people/${person.id}`);
 
-    expect(await listPeople()).toEqual([]);
+    expect(await listTrustedPeople()).toEqual([]);
   });
 });

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createJourney } from '../../../../test/support/journey.factory.ts';
 import {
   buildTestApp,
   type TestApp,
@@ -78,5 +79,14 @@ describe('DELETE /me', () => {
     await user.sendRequest('DELETE', '/me');
 
     expect((await user.sendRequest('GET', '/me')).statusCode).toBe(401);
+  });
+
+  it('is refused during a journey', async () => {
+    const journey = await createJourney(testApp);
+
+    const response = await journey.user.sendRequest('DELETE', '/me');
+
+    expect(response.json().code).toBe('journeyOpen');
+    expect(await journey.getState()).toBe('active');
   });
 });

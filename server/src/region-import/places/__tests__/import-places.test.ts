@@ -2,13 +2,13 @@ import { Value } from 'typebox/value';
 import { describe, expect, it } from 'vitest';
 import {
   createAddressTags,
-  createFileDatabase,
   createLine,
   createPoint,
   createRectangle,
   getLocation,
   importFeatures,
 } from '../../../../test/support/place.factory.ts';
+import { createFileDatabase } from '../../../../test/support/test-database.ts';
 import { placeSchema } from '../../../schemas/common.schema.ts';
 import type { OsmFeature } from '../../osm/osm.types.ts';
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
+import { withLockedJourney } from '../../../../../test/support/journey-lock.ts';
 import {
   buildMessagingApp,
   listKinds,
@@ -78,7 +79,7 @@ describe('with a hanging provider', () => {
     ]);
   });
 
-  it('limits the open requests of its channel, and keeps the other channel sending', async () => {
+  it('keeps the other channel sending while its own is at the request limit', async () => {
     const { messaging, whatsApp, kannel, createRecipient, enqueueBacklog } =
       await buildMessagingApp();
     whatsApp.setBehavior('hang');
@@ -141,8 +142,7 @@ it('does not repeat a message when the connection is cut before its result is co
     return rows.length;
   };
 
-  await context.database.transaction().execute(async transaction => {
-    await transaction.selectFrom('journeys').select('id').forUpdate().execute();
+  await withLockedJourney(context.database, recipient.journeyId, async () => {
     await Promise.all([
       expect(messaging.drain()).rejects.toThrow(),
       expect.poll(terminateBlockedConnections).toBe(1),
@@ -163,13 +163,7 @@ it("sends an alert while another message's result waits for its journey's lock",
   ];
   await blocked.enqueueMessages('start');
 
-  await context.database.transaction().execute(async transaction => {
-    await transaction
-      .selectFrom('journeys')
-      .select('id')
-      .where('id', '=', blocked.journeyId)
-      .forUpdate()
-      .execute();
+  await withLockedJourney(context.database, blocked.journeyId, async () => {
     messaging.dispatcher.start();
     await expect.poll(() => kannel.messages).toHaveLength(1);
     await other.enqueueMessages('alert');
