@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import { Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppProviders } from '../src/app/app-providers.component';
 import { App } from '../src/app/app.component';
@@ -14,6 +15,8 @@ export async function renderOnPhone(
   element: ReactElement,
   { services }: TestApp,
 ) {
+  // React Native's Jest preset reports fontScale 2, which selects the narrow layouts.
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   // Timers then advance only while a findBy query waits.
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],

@@ -1,6 +1,7 @@
 import { createServices } from '../../src/app/create-services';
 import type { Journey } from '../../src/core/api/api.types';
 import {
+  type CheckInReason,
   SAMPLING_INTERVAL_MS,
   STOP_DURATION_MS,
   toTimestamp,
@@ -101,11 +102,15 @@ export function triggerStopCheckIn(app: TestApp): Promise<void> {
   return repeatFix(app, STOP_DURATION_MS.walk);
 }
 
-export function openCheckInOnServer({ api, adapters }: TestJourney): void {
+export function openCheckInOnServer(
+  { api, adapters }: TestJourney,
+  reason?: CheckInReason,
+): void {
   api.applyCommand({
     type: 'checkIn',
     outcome: 'pending',
     sequenceNumber: 1,
+    reason,
     occurredAt: toTimestamp(adapters.clock.getTimeMs()),
   });
 }

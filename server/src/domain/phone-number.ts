@@ -5,7 +5,7 @@ import { normalizeText } from './text.ts';
 const ERROR_MESSAGES = {
   empty: 'Enter a phone number.',
   invalidCharacters:
-    'Use digits only, with the country code first, like +44 7700 900456.',
+    'Use digits only, with the country code first, like +447700900456.',
   missingCountryCode: 'Start with the country code, like +44 or +1.',
   unknownCountryCode:
     "That country code doesn't exist. Check the first digits.",

@@ -4,22 +4,14 @@ import {
   startTestJourney,
   type TestApp,
 } from '../../../test/factories/services.factory';
+import { openCheckInOnServer } from '../../../test/factories/simulation';
 import { createFakeAdapters } from '../../../test/fakes/fake-adapters';
 import { buildErrorReply } from '../../../test/fakes/fake-server';
 import { pressButton, pressControl, renderApp } from '../../../test/render';
-import { toTimestamp } from '../../core/domain';
 import { createServices } from '../create-services';
 
 async function ringCheckIn(app: TestApp) {
-  const api = await startTestJourney(app);
-  const occurredAt = toTimestamp(app.adapters.clock.getTimeMs());
-  api.applyCommand({
-    type: 'checkIn',
-    outcome: 'pending',
-    sequenceNumber: 1,
-    reason: 'stop',
-    occurredAt,
-  });
+  openCheckInOnServer({ ...app, api: await startTestJourney(app) });
   await app.services.journey.retrySync();
 }
 

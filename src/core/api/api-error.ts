@@ -32,8 +32,8 @@ function isRefusal(statusCode: number): boolean {
   );
 }
 
-export function createOfflineError(message = OFFLINE_MESSAGE): ApiError {
-  return new ApiError('offline', message, null);
+export function createOfflineError(): ApiError {
+  return new ApiError('offline', OFFLINE_MESSAGE, null);
 }
 
 export function convertToApiError({

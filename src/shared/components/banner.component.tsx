@@ -8,7 +8,7 @@ import { Icon, type IconName } from './icon.component';
 import { InlineIcon } from './inline-icon.component';
 import { Touchable } from './touchable.component';
 
-interface BannerProps {
+export interface BannerProps {
   tone: Tone;
   icon: IconName;
   title: string;

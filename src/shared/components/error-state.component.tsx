@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { getErrorMessage, hasErrorCode } from '../../core/api/api-error';
+import { spacing } from '../theme';
 import { Button } from './button.component';
 import { EmptyState } from './empty-state.component';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../theme';
 
 interface ErrorStateProps {
   /** What failed, such as "Couldn't load your journeys". Not shown when offline. */

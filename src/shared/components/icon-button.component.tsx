@@ -49,5 +49,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  floating: { backgroundColor: colors.surface, boxShadow: shadows.floating },
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
 }));

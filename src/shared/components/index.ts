@@ -30,3 +30,4 @@ export * from './skeleton.component';
 export * from './text-field.component';
 export * from './toast-host.component';
 export * from './touchable.component';
+export * from './warning-row.component';

@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/use-is-large-text.hook';
 import { useIsNarrow } from '../hooks/use-is-narrow.hook';
 import { spacing, type ColorName } from '../theme';
 import { AppText } from './app-text.component';
 import { Icon } from './icon.component';
 import { Touchable, type TouchableProps } from './touchable.component';
-
-/** Above this font scale few badges fit beside their text, so all stand below it. */
-const MAX_INLINE_BADGE_FONT_SCALE = 1.3;
 
 interface ListRowProps extends Pick<
   TouchableProps,
@@ -38,8 +36,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const isNarrow = useIsNarrow();
-  const isBadgeBelow =
-    useWindowDimensions().fontScale > MAX_INLINE_BADGE_FONT_SCALE;
+  const isBadgeBelow = useIsLargeText();
   const content = (
     <>
       {leading}
@@ -56,7 +53,7 @@ export function ListRow({
             subtitle
           )}
         </View>
-        {badge}
+        {badge ? <View style={styles.badge}>{badge}</View> : null}
       </View>
       {trailing}
       {hasChevron && (
@@ -95,6 +92,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
+  badge: { maxWidth: '100%' },
   fullWidth: { width: '100%' },
   wrappingBody: { flexWrap: 'wrap' },
   text: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },

@@ -9,6 +9,7 @@ import { radii, sizes, spacing, useTheme } from '../theme';
 import { ListCard } from './card.component';
 
 const PULSE_DURATION_MS = 800;
+const LIST_ROW_COUNT = 3;
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -38,16 +39,12 @@ export function Skeleton({
 interface ListSkeletonProps {
   /** The accessible name, such as "Loading journeys". */
   label: string;
-  rowCount?: number;
 }
 
-export function ListSkeleton({
-  label,
-  rowCount = 3,
-}: ListSkeletonProps): ReactElement {
+export function ListSkeleton({ label }: ListSkeletonProps): ReactElement {
   return (
     <ListCard accessible role="progressbar" aria-label={label}>
-      {Array.from({ length: rowCount }, (_, index) => (
+      {Array.from({ length: LIST_ROW_COUNT }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={sizes.iconCircle} height={sizes.iconCircle} />
           <View style={styles.lines}>

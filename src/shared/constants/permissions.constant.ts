@@ -41,8 +41,8 @@ export const PERMISSION_DESCRIPTIONS: Record<
   backgroundLocation: {
     label: 'Background location',
     icon: 'lock-closed',
-    missingTitle: 'Location is not set to Always',
-    consequence: 'Tracking may pause in the background.',
+    missingTitle: 'Tracking may pause in the background',
+    consequence: 'Your people may stop seeing you move.',
     requestLabel: 'Allow all the time',
     settingsHint: `In Settings, open ${LOCATION_PAGE} and choose “${ALWAYS_OPTION}”.`,
   },

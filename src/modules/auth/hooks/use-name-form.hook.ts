@@ -21,8 +21,11 @@ export function useNameForm(onSaved?: () => void): NameForm {
     isDirty: formState.isDirty,
     isSaving: userUpdate.isPending,
     isSaved: userUpdate.isSuccess,
-    saveName: handleSubmit(values =>
-      userUpdate.mutate(values, { onSuccess: onSaved }),
-    ),
+    saveName: handleSubmit(values => {
+      // The keyboard's Done key stays enabled during a save.
+      if (!userUpdate.isPending) {
+        userUpdate.mutate(values, { onSuccess: onSaved });
+      }
+    }),
   };
 }

@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
+import { openCheckInOnServer } from '../../../../test/factories/simulation';
 import { pressButton } from '../../../../test/render';
-import {
-  toTimestamp,
-  type CheckInReason,
-  type JourneyMode,
-} from '../../../core/domain';
+import type { CheckInReason, JourneyMode } from '../../../core/domain';
 import {
   advanceTime,
   renderJourney,
@@ -16,15 +13,8 @@ async function renderCheckIn(
   mode: JourneyMode = 'walk',
 ) {
   const app = await renderJourney({ mode });
-  const openedAtMs = app.adapters.clock.getTimeMs() + 15_000;
-  app.adapters.clock.setTimeMs(openedAtMs);
-  app.api.applyCommand({
-    type: 'checkIn',
-    outcome: 'pending',
-    sequenceNumber: 1,
-    reason,
-    occurredAt: toTimestamp(openedAtMs),
-  });
+  app.adapters.clock.setTimeMs(app.adapters.clock.getTimeMs() + 15_000);
+  openCheckInOnServer(app, reason);
   await advanceTime(app, 0);
   await screen.findByText('Are you OK?');
   return app;

@@ -1,22 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { EmergencyDisclaimer } from '../../../shared/components';
+import { useIsLargeText } from '../../../shared/hooks/use-is-large-text.hook';
 import {
   createThemedStyles,
   spacing,
   useTheme,
   type ColorName,
 } from '../../../shared/theme';
-
-/** Above this font scale the disclaimer scrolls, so that the question stays in view. */
-const MAX_FIXED_DISCLAIMER_SCALE = 1.3;
 
 interface CheckInLayoutProps {
   gradientColor: ColorName;
@@ -32,8 +25,8 @@ export function CheckInLayout({
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isDisclaimerFixed =
-    useWindowDimensions().fontScale <= MAX_FIXED_DISCLAIMER_SCALE;
+  // With large text the disclaimer scrolls, so that the question stays in view.
+  const isDisclaimerFixed = !useIsLargeText();
 
   return (
     <View style={styles.screen}>

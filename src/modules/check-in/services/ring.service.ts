@@ -1,4 +1,3 @@
-import type { CheckInReason } from '../../../core/domain';
 import {
   type CheckInRing,
   TEST_RING_SEQUENCE_NUMBER,
@@ -10,27 +9,27 @@ import {
   createStateEffect,
   type StateEffect,
 } from '../../journey/services/state-effect.service';
+import { selectJourney } from '../../journey/store/journey.selector';
 import { selectRingingCheckIn } from '../store/check-in.selector';
-
-const REASON_TEXTS: Record<CheckInReason, string> = {
-  stop: "You haven't moved for a while.",
-  offRoute: "You've left your route.",
-  overdue: "You're later than expected.",
-};
+import { CHECK_IN_QUESTION, describeReason } from '../utils/check-in-text.util';
 
 type Ring = Omit<CheckInRing, 'timeoutMs'> & { deadlineAtMs: number };
 
 /** A real check-in takes precedence over the test ring. */
 const selectRing = createStableSelector(
-  [selectRingingCheckIn, ({ testRing }: RootState) => testRing.deadlineAtMs],
-  (checkIn, testDeadlineAtMs): Ring | null => {
+  [
+    selectRingingCheckIn,
+    selectJourney,
+    ({ testRing }: RootState) => testRing.deadlineAtMs,
+  ],
+  (checkIn, journey, testDeadlineAtMs): Ring | null => {
     if (checkIn) {
       const { sequenceNumber, reason, deadlineAtMs } = checkIn;
       return {
         sequenceNumber,
         deadlineAtMs,
-        title: 'Are you OK?',
-        body: `${REASON_TEXTS[reason]} If you don't answer, we'll alert your people.`,
+        title: CHECK_IN_QUESTION,
+        body: `${describeReason(reason, journey?.mode)} If you don't answer, we'll alert your people.`,
       };
     }
     if (testDeadlineAtMs === null) {

@@ -3,7 +3,7 @@ import { buildJourneySummary } from '../../../../test/factories/journey.factory'
 import { buildPlace } from '../../../../test/factories/location.factory';
 import { buildTestApp } from '../../../../test/factories/services.factory';
 import { buildUser } from '../../../../test/factories/user.factory';
-import { StatusReply } from '../../../../test/fakes/fake-server';
+import { LOST_REPLY, StatusReply } from '../../../../test/fakes/fake-server';
 import { pressButton, renderApp } from '../../../../test/render';
 import {
   activateAlertButton,
@@ -47,6 +47,12 @@ describe('history', () => {
     await renderHome({ journeys: [buildJourneySummary({ state: 'active' })] });
 
     expect(await screen.findByText('No journeys yet')).toBeOnTheScreen();
+  });
+
+  it('says when the phone is offline', async () => {
+    await renderHome(LOST_REPLY);
+
+    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   });
 
   it('loads on Retry after a failure', async () => {
@@ -98,6 +104,16 @@ describe('open-journey banner', () => {
     expect(
       screen.getByRole('button', { name: "I've arrived" }),
     ).toBeOnTheScreen();
+  });
+
+  it('says why sharing is paused', async () => {
+    const app = await buildTestApp();
+    app.adapters.permissions.statuses.location = 'blocked';
+    await renderJourney({}, app);
+
+    await pressButton('Back to Home');
+
+    expect(screen.getByText('Paused until location is on')).toBeOnTheScreen();
   });
 
   it('shows an alert', async () => {

@@ -11,7 +11,9 @@ import { spacing, useTheme, type Tone } from '../../../shared/theme';
 import { useAppSelector } from '../../../store/hooks';
 import { JourneyEta } from '../../journey/components/journey-eta.component';
 import { SharingNotice } from '../../journey/components/sharing-notice.component';
+import { WarningLine } from '../../journey/components/warning-line.component';
 import { useAlertStatus } from '../../journey/hooks/use-alert-status.hook';
+import { useSharingProblem } from '../../journey/hooks/use-sharing-problem.hook';
 import type { JourneyDetails } from '../../journey/store/journey-record.model';
 import { selectJourneyState } from '../../journey/store/journey.selector';
 import { MODE_APPEARANCES } from '../../journey/utils/journey-mode.util';
@@ -23,6 +25,8 @@ interface OpenJourneyCardProps {
 
 function useHeadline({ mode }: JourneyDetails): {
   title: string;
+  /** Replaces the ETA during an alert. */
+  detail?: string;
   icon: IconName;
   tone: Tone;
 } {
@@ -52,7 +56,8 @@ export function OpenJourneyCard({
   journey,
   onOpen,
 }: OpenJourneyCardProps): ReactElement {
-  const { title, icon, tone } = useHeadline(journey);
+  const { title, detail, icon, tone } = useHeadline(journey);
+  const problem = useSharingProblem();
   const backgroundColor = useTheme().colors[`${tone}Tint`];
 
   return (
@@ -69,8 +74,15 @@ export function OpenJourneyCard({
         </AppText>
       </View>
       <View style={styles.content}>
-        <JourneyEta journey={journey} />
-        <SharingNotice />
+        {detail ? (
+          <AppText variant="subtitle">{detail}</AppText>
+        ) : (
+          <JourneyEta journey={journey} />
+        )}
+        <View style={styles.sharing}>
+          <SharingNotice />
+          {problem && <WarningLine {...problem} />}
+        </View>
         <Button
           label="Open journey"
           trailingIcon="arrow-forward"
@@ -90,5 +102,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   title: { flex: 1 },
+  sharing: { gap: spacing.sm },
   content: { gap: spacing.lg, padding: spacing.lg },
 });

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildRecipient } from '../../../../test/factories/journey.factory';
 import { buildTestApp } from '../../../../test/factories/services.factory';
+import { ROUTES } from '../../../../test/factories/simulation';
 import { buildErrorReply } from '../../../../test/fakes/fake-server';
-import { enterText, pressButton } from '../../../../test/render';
+import { pressButton } from '../../../../test/render';
 import {
   advanceTime,
   emitPosition,
@@ -154,10 +155,7 @@ describe('connection', () => {
 
   it('shows a refused upload until it is dismissed', async () => {
     const app = await renderJourney();
-    app.server.setReply(
-      'POST /journeys/journey-1/points',
-      buildErrorReply(400, 'invalidRequest'),
-    );
+    app.server.setReply(ROUTES.points, buildErrorReply(400, 'invalidRequest'));
     await emitPosition(app, 20);
     expect(screen.getByText("An update didn't go through")).toBeOnTheScreen();
 
@@ -186,47 +184,6 @@ describe('connection', () => {
     expect(
       await screen.findByText(/Your people can't see where you are/),
     ).toBeOnTheScreen();
-  });
-});
-
-describe('vehicle', () => {
-  it('is not offered on a walk', async () => {
-    await renderJourney();
-
-    expect(screen.queryByText('Edit vehicle')).toBeNull();
-  });
-
-  it('shows the saved plate in capitals', async () => {
-    await renderJourney({ mode: 'taxi' });
-    await pressButton(/Edit vehicle/);
-    await enterText('Plate', ' 4821  klm ');
-
-    await pressButton('Save');
-
-    expect(await screen.findByText('4821 KLM')).toBeOnTheScreen();
-  });
-
-  it('refuses a plate of 13 characters', async () => {
-    const { api } = await renderJourney({ mode: 'taxi' });
-    await pressButton(/Edit vehicle/);
-    await enterText('Plate', 'A'.repeat(13));
-
-    await pressButton('Save');
-
-    expect(screen.getByText('Use 12 characters or fewer.')).toBeOnTheScreen();
-    expect(api.journey.vehicle).toBeNull();
-  });
-
-  it('keeps the typed text when saving fails', async () => {
-    const { server } = await renderJourney({ mode: 'taxi' });
-    await pressButton(/Edit vehicle/);
-    await enterText('Plate', '4821 KLM');
-    server.isReachable = false;
-
-    await pressButton('Save');
-
-    expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Plate')).toHaveDisplayValue('4821 KLM');
   });
 });
 

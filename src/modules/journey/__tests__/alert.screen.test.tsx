@@ -1,11 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import { buildRecipient } from '../../../../test/factories/journey.factory';
-import { ROUTES } from '../../../../test/factories/simulation';
+import {
+  cancelJourneyOnServer,
+  ROUTES,
+} from '../../../../test/factories/simulation';
 import { buildErrorReply } from '../../../../test/fakes/fake-server';
 import { pressButton } from '../../../../test/render';
 import type { Journey } from '../../../core/api/api.types';
@@ -26,6 +30,18 @@ async function renderUnsentAlert(overrides: Partial<Journey> = {}) {
   return app;
 }
 
+/** `fireGestureHandler` always passes through `State.ACTIVE`, which a tap never reaches. */
+function emitHoldState(oldState: State, state: State) {
+  const { handlerTag } = getByGestureTestId('alert-hold');
+  return act(async () =>
+    DeviceEventEmitter.emit('onGestureHandlerStateChange', {
+      handlerTag,
+      oldState,
+      state,
+    }),
+  );
+}
+
 describe('"Alert my people"', () => {
   it('alerts with a haptic when the hold completes', async () => {
     const { adapters } = await renderJourney();
@@ -44,11 +60,13 @@ describe('"Alert my people"', () => {
     expect(adapters.haptics.playedFeedback).toEqual(['warning']);
   });
 
-  it('ignores a tap', async () => {
+  it('asks for a longer hold after a tap', async () => {
     const { api } = await renderJourney();
 
-    await pressButton('Alert my people');
+    await emitHoldState(State.UNDETERMINED, State.BEGAN);
+    await emitHoldState(State.BEGAN, State.FAILED);
 
+    expect(await screen.findByText('Hold for a full second')).toBeOnTheScreen();
     expect(api.journey.state).toBe('active');
   });
 
@@ -79,15 +97,22 @@ describe('a confirmed alert', () => {
     expect(api.journey.state).toBe('active');
   });
 
+  it('claims no sent location when the first fix follows it', async () => {
+    const app = await renderJourney();
+    await activateAlertButton();
+
+    await emitPosition(app, 0);
+
+    expect(screen.getByText(/^You asked for help at/)).toBeOnTheScreen();
+  });
+
   it('can be repeated', async () => {
     const { server } = await renderJourney();
     await activateAlertButton();
 
     await pressButton('Alert again');
 
-    expect(
-      server.getRequestBodies('POST /journeys/journey-1/alert'),
-    ).toHaveLength(2);
+    expect(server.getRequestBodies(ROUTES.alert)).toHaveLength(2);
   });
 
   it('names lost signal as its cause', async () => {
@@ -129,7 +154,7 @@ describe('a confirmed alert', () => {
 describe('an unconfirmed alert', () => {
   it('is shown as sending until the server replies', async () => {
     const { server } = await renderJourney();
-    server.setReply('POST /journeys/journey-1/alert', withholdReply);
+    server.setReply(ROUTES.alert, withholdReply);
 
     await activateAlertButton();
 
@@ -186,8 +211,7 @@ describe('an unconfirmed alert', () => {
   });
 
   it('says that it was not sent when the journey had already ended', async () => {
-    const { api } = await renderJourney();
-    api.applyCommand({ type: 'cancel', occurredAt: api.journey.startedAt });
+    cancelJourneyOnServer(await renderJourney());
 
     await activateAlertButton();
 

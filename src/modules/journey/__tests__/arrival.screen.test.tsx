@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildRecipient } from '../../../../test/factories/journey.factory';
 import { buildTestApp } from '../../../../test/factories/services.factory';
+import { ROUTES } from '../../../../test/factories/simulation';
 import { buildUser } from '../../../../test/factories/user.factory';
 import { LOST_REPLY } from '../../../../test/fakes/fake-server';
 import { pressButton } from '../../../../test/render';
@@ -9,8 +10,6 @@ import {
   renderJourney,
   withholdReply,
 } from './journey-screen.support';
-
-const SELFIE_ROUTE = 'PUT /journeys/journey-1/selfie';
 
 async function renderWithSelfieDefault() {
   return renderJourney(
@@ -87,7 +86,7 @@ describe('selfie review', () => {
     await pressButton('Send selfie');
 
     expect(await screen.findByText('Your people were told')).toBeOnTheScreen();
-    expect(server.getRequestBodies(SELFIE_ROUTE)).toHaveLength(1);
+    expect(server.getRequestBodies(ROUTES.selfie)).toHaveLength(1);
   });
 
   it('returns to the camera on Retake', async () => {
@@ -100,7 +99,7 @@ describe('selfie review', () => {
 
   it('disables Retake during the upload', async () => {
     const { server } = await renderReview();
-    server.setReply(SELFIE_ROUTE, withholdReply);
+    server.setReply(ROUTES.selfie, withholdReply);
 
     await pressButton('Send selfie');
 
@@ -111,10 +110,10 @@ describe('selfie review', () => {
 
   it('retries a failed upload', async () => {
     const { server } = await renderReview();
-    const acceptSelfie = server.setReply(SELFIE_ROUTE, LOST_REPLY);
+    const acceptSelfie = server.setReply(ROUTES.selfie, LOST_REPLY);
     await pressButton('Send selfie');
     await screen.findByText("The selfie didn't send");
-    server.setReply(SELFIE_ROUTE, acceptSelfie);
+    server.setReply(ROUTES.selfie, acceptSelfie);
 
     await pressButton('Try again');
 
@@ -162,6 +161,21 @@ describe('delivery', () => {
     expect(
       await screen.findByText("We couldn't reach your people"),
     ).toBeOnTheScreen();
+  });
+
+  it('follows a later delivery status', async () => {
+    const app = await renderJourney({
+      recipients: [buildRecipient({ lastMessageStatus: 'queued' })],
+    });
+    await pressButton("I've arrived");
+    await pressButton('Tell my people');
+    app.api.journey.recipients = [
+      buildRecipient({ lastMessageStatus: 'delivered' }),
+    ];
+
+    await advanceTime(app, 5000);
+
+    expect(screen.getByRole('listitem')).toHaveTextContent(/Delivered/);
   });
 
   it('leads to Home', async () => {

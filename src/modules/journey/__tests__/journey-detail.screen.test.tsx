@@ -1,19 +1,20 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   buildJourneyDetail,
   buildJourneyEvent,
   buildJourneySummary,
 } from '../../../../test/factories/journey.factory';
 import { buildTestApp } from '../../../../test/factories/services.factory';
+import { ROUTES, setOnline } from '../../../../test/factories/simulation';
 import { LOST_REPLY, StatusReply } from '../../../../test/fakes/fake-server';
 import { pressButton, renderApp } from '../../../../test/render';
 import { JOURNEY_EVENT_TYPES } from '../../../core/domain';
-import { withholdReply } from './journey-screen.support';
+import { advanceTime, withholdReply } from './journey-screen.support';
 
 async function renderDetail(reply: object = buildJourneyDetail()) {
   const app = await buildTestApp();
   app.server.setReply('GET /journeys', { journeys: [buildJourneySummary()] });
-  app.server.setReply('GET /journeys/journey-1', reply);
+  app.server.setReply(ROUTES.journey, reply);
   await renderApp(app);
   await pressButton(/Central Station/);
   return app;
@@ -25,12 +26,23 @@ it('shows a skeleton while loading', async () => {
   expect(screen.getByLabelText('Loading the journey')).toBeOnTheScreen();
 });
 
-it('loads on Retry after a failure', async () => {
-  const { server } = await renderDetail(LOST_REPLY);
-  await screen.findByText("You're offline");
-  server.setReply('GET /journeys/journey-1', buildJourneyDetail());
+it('loads on Retry after a server error', async () => {
+  const { server } = await renderDetail(new StatusReply(500));
+  await screen.findByText("Couldn't load this journey");
+  server.setReply(ROUTES.journey, buildJourneyDetail());
 
   await pressButton('Retry');
+
+  expect(await screen.findByText('Journey started')).toBeOnTheScreen();
+});
+
+it('loads on reconnection', async () => {
+  const app = await renderDetail(LOST_REPLY);
+  await screen.findByText("You're offline");
+  await advanceTime(app, 1000);
+  app.server.setReply(ROUTES.journey, buildJourneyDetail());
+
+  await act(() => setOnline(app, true));
 
   expect(await screen.findByText('Journey started')).toBeOnTheScreen();
 });

@@ -1,20 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { buildJourney } from '../../../../test/factories/journey.factory';
-import {
-  buildFix,
-  getPosition,
-} from '../../../../test/factories/location.factory';
+import { getPosition } from '../../../../test/factories/location.factory';
 import {
   buildTestApp,
   startTestJourney,
   type TestApp,
 } from '../../../../test/factories/services.factory';
+import { emitFix } from '../../../../test/factories/simulation';
 import { renderApp } from '../../../../test/render';
 import type { Journey } from '../../../core/api/api.types';
-
-// React Native's Jest preset reports fontScale 2, which selects the narrow layouts.
-Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 /** Starts a journey and renders the app, which opens on it. */
 export async function renderJourney(
@@ -35,12 +29,9 @@ export function advanceTime({ adapters }: TestApp, durationMs: number) {
 }
 
 /** Reports a fix `northM` along the route, 15 s later. */
-export async function emitPosition({ adapters }: TestApp, northM: number) {
-  adapters.clock.setTimeMs(adapters.clock.getTimeMs() + 15_000);
-  await act(() =>
-    adapters.locationTracker.emitFix(
-      buildFix({ ...getPosition(northM), speedMps: 1.4 }),
-    ),
+export function emitPosition(app: TestApp, northM: number) {
+  return act(() =>
+    emitFix(app, 15_000, { ...getPosition(northM), speedMps: 1.4 }),
   );
 }
 

@@ -13,7 +13,7 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from '../../../core/domain';
-import { AppText, Icon } from '../../../shared/components';
+import { AppText } from '../../../shared/components';
 import { createThemedStyles, radii, spacing } from '../../../shared/theme';
 import { useAppSelector } from '../../../store/hooks';
 import { useServerTime } from '../../sync/hooks/use-server-time.hook';
@@ -25,6 +25,7 @@ import {
   selectRoute,
 } from '../store/progress.selector';
 import { isEtaApproximate } from '../utils/journey-mode.util';
+import { WarningLine } from './warning-line.component';
 
 const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 const STALE_POSITION_AGE_MS = 2 * MINUTE_MS;
@@ -106,16 +107,7 @@ export function JourneyEta({
       </View>
       <ProgressBar fraction={progress.fraction} />
       {isTracking && gpsWarning && (
-        <View style={styles.warning}>
-          <Icon name="locate" size={16} color="warningText" />
-          <AppText
-            variant="captionStrong"
-            color="warningText"
-            style={styles.warningText}
-          >
-            {gpsWarning}
-          </AppText>
-        </View>
+        <WarningLine icon="locate" text={gpsWarning} />
       )}
     </View>
   );
@@ -141,6 +133,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.routeLine,
   },
-  warning: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  warningText: { flex: 1 },
 }));

@@ -14,7 +14,7 @@ export function OtherPhoneBanner(): ReactElement | null {
       tone="warning"
       icon="locate"
       title="This phone isn't sharing its location"
-      message="The journey began on another phone, or before a reinstall. If this one is with you, share from it."
+      message="The journey began on another phone, or before a reinstall."
       action={{
         label: 'Share from this phone',
         onPress: journey.claimTracking,

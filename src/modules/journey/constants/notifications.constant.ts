@@ -6,7 +6,7 @@ import {
 import type { NotificationContent } from '../../../core/interfaces/check-in-notifier.interface';
 import type { AlertView } from '../store/delivery.selector';
 
-const ALERT_TITLES: Record<AlertView['delivery'], string> = {
+export const ALERT_TITLES: Record<AlertView['delivery'], string> = {
   sending: 'Sending your alert…',
   delayed: 'Alert not sent yet',
   sent: 'Your people were alerted',

@@ -1,14 +1,12 @@
 import {
-  type AlertCause,
   formatTime,
-  MAX_RULE_ACCURACY_M,
   MINUTE_MS,
   NO_SIGNAL_TIMEOUT_MS,
 } from '../../../core/domain';
 import type { IconName } from '../../../shared/components';
 import { useAppSelector } from '../../../store/hooks';
-import { selectAlert } from '../store/delivery.selector';
-import { selectPosition } from '../store/progress.selector';
+import { ALERT_TITLES } from '../constants/notifications.constant';
+import { type AlertView, selectAlert } from '../store/delivery.selector';
 
 export interface AlertStatus {
   /** `undelivered`: nobody is known to have the alert, so offer the phone's own SMS and a call. */
@@ -18,73 +16,50 @@ export interface AlertStatus {
   detail: string;
 }
 
-const UNSENT_STATUSES = {
-  sending: {
-    phase: 'sending',
-    icon: 'radio',
-    title: 'Sending your alert…',
-    detail: 'This usually takes a second',
-  },
-  delayed: {
-    phase: 'undelivered',
-    icon: 'time',
-    title: 'Alert not sent yet',
-    detail: 'We keep trying until it goes through',
-  },
-  rejected: {
-    phase: 'undelivered',
-    icon: 'warning',
-    title: 'Your alert was not sent',
-    detail: 'Contact your people directly',
-  },
-  failed: {
-    phase: 'undelivered',
-    icon: 'warning',
-    title: 'Your alert reached nobody',
-    detail: 'Contact your people directly',
-  },
-} satisfies Record<string, AlertStatus>;
+/** The phone knows neither which position the messages held nor when an offline alert was sent. */
+function describeCause({ cause, occurredAt }: AlertView): string {
+  const time = formatTime(occurredAt);
+  switch (cause) {
+    case 'manual':
+    case 'help':
+      return `You asked for help at ${time}`;
+    case 'noSignal':
+      return `At ${time}, after ${NO_SIGNAL_TIMEOUT_MS / MINUTE_MS} minutes without signal`;
+    default:
+      return `You missed a check-in at ${time}`;
+  }
+}
 
-function describeSentAlert(
-  cause: AlertCause,
-  time: string,
-  hasExactPosition: boolean,
-): string {
-  if (cause === 'noSignal') {
-    return `Sent at ${time}, after ${NO_SIGNAL_TIMEOUT_MS / MINUTE_MS} minutes without signal`;
+function describeDelivery(alert: AlertView): Omit<AlertStatus, 'title'> {
+  switch (alert.delivery) {
+    case 'sent':
+      return { phase: 'sent', icon: 'megaphone', detail: describeCause(alert) };
+    case 'sending':
+      return {
+        phase: 'sending',
+        icon: 'radio',
+        detail: 'This usually takes a second',
+      };
+    case 'delayed':
+      return {
+        phase: 'undelivered',
+        icon: 'time',
+        detail: 'We keep trying until it goes through',
+      };
+    case 'rejected':
+    case 'failed':
+      return {
+        phase: 'undelivered',
+        icon: 'warning',
+        detail: 'Contact your people directly',
+      };
   }
-  if (cause !== 'manual' && cause !== 'help') {
-    return `Sent at ${time}, after a missed check-in`;
-  }
-  return hasExactPosition
-    ? `Your exact location was sent at ${time}`
-    : `You asked for help at ${time}`;
 }
 
 /** Null without an alert. */
 export function useAlertStatus(): AlertStatus | null {
   const alert = useAppSelector(selectAlert);
-  const hasExactPosition = useAppSelector(
-    state =>
-      alert !== null &&
-      (selectPosition(state)?.accuracyM ?? Infinity) <= MAX_RULE_ACCURACY_M,
+  return (
+    alert && { title: ALERT_TITLES[alert.delivery], ...describeDelivery(alert) }
   );
-
-  if (!alert) {
-    return null;
-  }
-  if (alert.delivery !== 'sent') {
-    return UNSENT_STATUSES[alert.delivery];
-  }
-
-  return {
-    phase: 'sent',
-    icon: 'megaphone',
-    title: 'Your people were alerted',
-    detail: describeSentAlert(
-      alert.cause,
-      formatTime(alert.occurredAt),
-      hasExactPosition,
-    ),
-  };
 }

@@ -1,9 +1,5 @@
 import uuid from 'react-native-uuid';
-import {
-  ApiError,
-  createOfflineError,
-  hasErrorCode,
-} from '../../../core/api/api-error';
+import { ApiError } from '../../../core/api/api-error';
 import type { StartJourneyRequest } from '../../../core/api/api.types';
 import { selectIsCurrentJourney } from '../store/journey.selector';
 import { journeyOpened } from '../store/journey.slice';
@@ -68,9 +64,7 @@ export function createJourneyStarter(
         // The server may have started the journey and told the recipients.
         void runtime.reconcileJourney();
       }
-      throw hasErrorCode(error, 'offline')
-        ? createOfflineError("Can't start offline")
-        : error;
+      throw error;
     }
   };
 }

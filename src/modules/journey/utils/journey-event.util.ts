@@ -10,7 +10,7 @@ import type { IconName } from '../../../shared/components';
 import { CHANNEL_DESCRIPTIONS } from '../../../shared/constants/channels.constant';
 import type { Tone } from '../../../shared/theme';
 import { formatRecipientNames } from './recipient.util';
-import { EMPTY_VEHICLE } from './vehicle.util';
+import { EMPTY_VEHICLE, listVehicleDetails } from './vehicle.util';
 
 interface EventDescription {
   icon: IconName;
@@ -19,7 +19,7 @@ interface EventDescription {
   detail?: string;
 }
 
-const ALERTED = 'We alerted your people';
+const ALERT_DETAIL = 'We alerted your people';
 
 const DEFAULT_DESCRIPTIONS: Record<JourneyEventType, EventDescription> = {
   started: { icon: 'navigate', tone: 'primary', title: 'Journey started' },
@@ -49,19 +49,19 @@ const DEFAULT_DESCRIPTIONS: Record<JourneyEventType, EventDescription> = {
     icon: 'megaphone',
     tone: 'danger',
     title: "You didn't answer",
-    detail: ALERTED,
+    detail: ALERT_DETAIL,
   },
   signalLost: {
     icon: 'cloud-offline',
     tone: 'danger',
     title: `No signal for ${NO_SIGNAL_TIMEOUT_MS / MINUTE_MS} minutes`,
-    detail: ALERTED,
+    detail: ALERT_DETAIL,
   },
   manualAlert: {
     icon: 'megaphone',
     tone: 'danger',
     title: 'You asked for help',
-    detail: ALERTED,
+    detail: ALERT_DETAIL,
   },
   alertResolved: {
     icon: 'shield-checkmark',
@@ -99,15 +99,13 @@ export function describeEvent(
         ...description,
         detail: `Shared with ${formatRecipientNames(journey.recipients)}`,
       };
-    case 'vehicleUpdated': {
-      const vehicle = details.vehicle ?? EMPTY_VEHICLE;
+    case 'vehicleUpdated':
       return {
         ...description,
-        detail: [vehicle.plate, vehicle.description, vehicle.driverName]
-          .filter(Boolean)
-          .join(' · '),
+        detail: listVehicleDetails(details.vehicle ?? EMPTY_VEHICLE).join(
+          ' · ',
+        ),
       };
-    }
     case 'stopDetected':
       return {
         ...description,

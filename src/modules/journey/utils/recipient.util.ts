@@ -71,12 +71,16 @@ export function describeChannel({
     : CHANNEL_DESCRIPTIONS[channel].label;
 }
 
-/** The least advanced status among `activeRecipients`, as one line. */
-export function summarizeDelivery(activeRecipients: JourneyRecipient[]): {
+export interface DeliverySummary {
   icon: IconName;
   tone: Tone;
   text: string;
-} {
+}
+
+/** The least advanced status among `activeRecipients`, as one line. */
+export function summarizeDelivery(
+  activeRecipients: JourneyRecipient[],
+): DeliverySummary {
   const messageName =
     MESSAGE_NAMES[activeRecipients[0]?.lastMessageKind ?? 'start'];
   const statuses = activeRecipients.map(

@@ -1,5 +1,5 @@
 import type { Vehicle } from '../../../core/api/api.types';
-import { normalizeText } from '../../../core/domain';
+import { isolateName, normalizeText } from '../../../core/domain';
 
 export const EMPTY_VEHICLE: Vehicle = {
   plate: '',
@@ -21,4 +21,13 @@ export function normalizeVehicle({
 
 export function hasVehicleDetails(vehicle: Vehicle): boolean {
   return Object.values(vehicle).some(Boolean);
+}
+
+/** The filled fields in display order, each isolated from the others' text direction. */
+export function listVehicleDetails({
+  plate,
+  description,
+  driverName,
+}: Vehicle): string[] {
+  return [plate, description, driverName].filter(Boolean).map(isolateName);
 }

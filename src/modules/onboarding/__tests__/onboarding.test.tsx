@@ -81,7 +81,7 @@ describe.each([
   {
     name: 'backgroundLocation',
     stepNumber: 3,
-    warning: 'Tracking may pause in the background.',
+    warning: 'Tracking may pause in the background',
   },
   { name: 'notifications', stepNumber: 4, warning: 'Notifications are off' },
   { name: 'camera', stepNumber: 5, warning: 'The camera is off' },

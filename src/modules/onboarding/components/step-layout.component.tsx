@@ -26,7 +26,6 @@ export function StepLayout({
   illustration,
   title,
   message,
-
   footer,
   children,
 }: StepLayoutProps): ReactElement {

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import type { PermissionName } from '../../../core/interfaces/permissions.interface';
 import type { IllustrationName } from '../../../shared/components';
+import { SELFIE_RETENTION_TEXT } from '../../../shared/constants/retention.constant';
 
 export interface PermissionStepContent {
   /** The step's permission, then those that only matter once it is granted. */
@@ -51,8 +52,7 @@ export const PERMISSION_STEPS = {
     permissionNames: ['camera'],
     illustration: 'camera',
     title: 'Let them see you made it',
-    reason:
-      "Add a selfie to your arrival message. It's always optional, and it's deleted after 24 hours.",
+    reason: `Add a selfie to your arrival message. It's always optional, and it's deleted after ${SELFIE_RETENTION_TEXT}.`,
     promptAnswer: Platform.OS === 'android' ? 'While using the app' : 'Allow',
     grantedTitle: 'The camera is allowed',
   },

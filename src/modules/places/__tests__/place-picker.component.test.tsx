@@ -8,6 +8,7 @@ import {
   buildTestApp,
   type TestApp,
 } from '../../../../test/factories/services.factory';
+import { StatusReply } from '../../../../test/fakes/fake-server';
 import {
   enterText,
   pressButton,
@@ -72,6 +73,19 @@ describe('search', () => {
     expect(firstLabel).toHaveTextContent('Near Park');
   });
 
+  it('names the category of places that share a label', async () => {
+    app.server.setReply('POST /places/search', {
+      places: [
+        buildPlaceResult({ category: 'park' }),
+        buildPlaceResult({ ...PIN_LOCATION, category: 'busStop' }),
+      ],
+    });
+
+    await renderPicker();
+
+    expect(await screen.findByText(/^Bus stop · /)).toBeOnTheScreen();
+  });
+
   it('sends the trimmed query and only the coordinates of the fix', async () => {
     await renderPicker();
     await screen.findByText('Corner Shop');
@@ -118,6 +132,15 @@ describe('search', () => {
     await enterText(FIELD_LABEL, 'station');
 
     expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  });
+
+  it('says when the server fails', async () => {
+    app.server.setReply('POST /places/search', new StatusReply(500));
+    await renderPicker();
+
+    await enterText(FIELD_LABEL, 'station');
+
+    expect(await screen.findByText("Search isn't working")).toBeOnTheScreen();
   });
 
   it('returns to the suggestions when cleared', async () => {

@@ -7,11 +7,24 @@ import {
   ListCard,
   ListRow,
 } from '../../../shared/components';
-import { PLACE_CATEGORY_ICONS } from '../utils/place-category.util';
+import { CATEGORY_APPEARANCES } from '../utils/place-category.util';
 
 interface PlaceListProps {
   places: PlaceResult[];
   onSelect(place: Place): void;
+}
+
+/** The address of `place`, after its category if another of `places` has the same label. */
+function describePlace(place: PlaceResult, places: PlaceResult[]): string {
+  const isAmbiguous = places.some(
+    otherPlace => otherPlace !== place && otherPlace.label === place.label,
+  );
+  return [
+    isAmbiguous && CATEGORY_APPEARANCES[place.category].label,
+    place.formatted,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function PlaceList({ places, onSelect }: PlaceListProps): ReactElement {
@@ -21,8 +34,10 @@ export function PlaceList({ places, onSelect }: PlaceListProps): ReactElement {
         <ListRow
           key={`${place.label} ${place.lat} ${place.lng}`}
           title={place.label}
-          subtitle={place.formatted || undefined}
-          leading={<IconCircle icon={PLACE_CATEGORY_ICONS[place.category]} />}
+          subtitle={describePlace(place, places) || undefined}
+          leading={
+            <IconCircle icon={CATEGORY_APPEARANCES[place.category].icon} />
+          }
           badge={
             place.distanceM !== null && (
               <AppText variant="captionStrong" color="textSecondary">

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Place } from '../../../core/domain';
 import {
   Button,
@@ -7,10 +8,9 @@ import {
   ErrorState,
   ListSkeleton,
 } from '../../../shared/components';
+import { spacing } from '../../../shared/theme';
 import type { PlaceSearchResult } from '../hooks/use-place-search.hook';
 import { PlaceList } from './place-list.component';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../shared/theme';
 
 export interface PlaceResultsProps {
   search: UseQueryResult<PlaceSearchResult>;

@@ -5,6 +5,7 @@ import {
 } from '../../../../test/factories/services.factory';
 import { StatusReply } from '../../../../test/fakes/fake-server';
 import { pressButton, pressControl, renderApp } from '../../../../test/render';
+import { renderJourney } from '../../journey/__tests__/journey-screen.support';
 
 describe.each([
   {
@@ -59,6 +60,17 @@ describe.each([
     expect(
       routes.filter(sentRoute => expectedRoutes.includes(sentRoute)),
     ).toEqual(expectedRoutes);
+  });
+
+  it('warns of an open alert', async () => {
+    const app = await renderJourney();
+    await act(() => app.services.journey.sendAlert());
+    await pressButton('Back to Home');
+    await pressControl('tab', 'Settings');
+
+    await pressButton(label);
+
+    expect(await screen.findByText(/your alert is still on/)).toBeOnTheScreen();
   });
 
   it("is refused while the journey's end is unsent", async () => {

@@ -4,15 +4,10 @@ import type {
   PermissionName,
   PermissionStatus,
 } from '../../../core/interfaces/permissions.interface';
-import {
-  AppText,
-  Badge,
-  Icon,
-  IconCircle,
-  ListRow,
-} from '../../../shared/components';
+import { Badge, Icon, ListRow, WarningRow } from '../../../shared/components';
 import { PERMISSION_DESCRIPTIONS } from '../../../shared/constants/permissions.constant';
 import { sizes } from '../../../shared/theme';
+import { buildPermissionWarning } from '../../../shared/utils/permission-warning.util';
 
 interface PermissionRowProps {
   name: PermissionName;
@@ -25,42 +20,23 @@ export function PermissionRow({
   status,
   onResolve,
 }: PermissionRowProps): ReactElement {
-  const { label, icon, missingTitle, consequence, requestLabel } =
-    PERMISSION_DESCRIPTIONS[name];
-  if (status === 'granted') {
-    return (
-      <ListRow
-        title={label}
-        leading={
-          <View style={styles.icon}>
-            <Icon name={icon} color="textMuted" />
-          </View>
-        }
-        badge={<Badge label="On" tone="success" />}
-      />
-    );
+  if (status !== 'granted') {
+    return <WarningRow {...buildPermissionWarning(name, status, onResolve)} />;
   }
+  const { label, icon } = PERMISSION_DESCRIPTIONS[name];
   return (
     <ListRow
-      title={missingTitle}
-      subtitle={
-        <>
-          <AppText variant="caption" color="textMuted">
-            {consequence}
-          </AppText>
-          <AppText variant="label" color="primaryText">
-            {status === 'blocked' ? 'Open Settings' : requestLabel}
-          </AppText>
-        </>
+      title={label}
+      leading={
+        <View style={styles.icon}>
+          <Icon name={icon} color="textMuted" />
+        </View>
       }
-      leading={<IconCircle icon={icon} tone="warning" />}
-      style={styles.missingRow}
-      onPress={onResolve}
+      badge={<Badge label="On" tone="success" />}
     />
   );
 }
 
 const styles = StyleSheet.create({
   icon: { width: sizes.iconCircle, alignItems: 'center' },
-  missingRow: { alignItems: 'flex-start' },
 });

@@ -4,6 +4,7 @@ import {
   IconCircle,
   ListRow,
 } from '../../../shared/components';
+import { describeCancellation } from '../../journey/utils/cancellation.util';
 import {
   useSessionExit,
   type SessionExit,
@@ -30,12 +31,13 @@ const EXIT_CONTENTS = {
 } as const;
 
 export function SessionExitRow({ exit }: { exit: SessionExit }): ReactElement {
-  const { hasOpenJourney, openSheet, sheetProps } = useSessionExit(exit);
+  const { hasOpenJourney, hasAlert, openSheet, sheetProps } =
+    useSessionExit(exit);
   const { icon, label, ...texts } = EXIT_CONTENTS[exit];
   const isDeletion = exit === 'deleteAccount';
   const openJourneyTexts = {
     title: 'End your journey first?',
-    message: `You're still sharing a journey. We'll stop it and tell your people that it ended. ${texts.message}`,
+    message: `${describeCancellation(hasAlert)}\n\n${texts.message}`,
     confirmLabel: `End journey and ${label.toLowerCase()}`,
     cancelLabel: 'Keep sharing',
   };

@@ -5,16 +5,23 @@ import {
 } from '../../../shared/hooks/use-confirmation.hook';
 import { showToast } from '../../../shared/utils/toast.util';
 import { useAppSelector } from '../../../store/hooks';
-import { selectIsJourneyOpen } from '../../journey/store/journey.selector';
+import {
+  selectIsJourneyOpen,
+  selectJourneyState,
+} from '../../journey/store/journey.selector';
 
 export type SessionExit = 'signOut' | 'deleteAccount';
 
+interface SessionExitState extends Confirmation {
+  hasOpenJourney: boolean;
+  hasAlert: boolean;
+}
+
 /** After a confirmation, cancels the open journey, if any, and then performs `exit`. */
-export function useSessionExit(
-  exit: SessionExit,
-): Confirmation & { hasOpenJourney: boolean } {
+export function useSessionExit(exit: SessionExit): SessionExitState {
   const { journey, session } = useServices();
   const hasOpenJourney = useAppSelector(selectIsJourneyOpen);
+  const hasAlert = useAppSelector(selectJourneyState) === 'escalated';
   const confirmation = useConfirmation(async () => {
     if (hasOpenJourney) {
       await journey.cancelJourney();
@@ -24,5 +31,5 @@ export function useSessionExit(
       showToast('success', 'Your account was deleted');
     }
   });
-  return { ...confirmation, hasOpenJourney };
+  return { ...confirmation, hasOpenJourney, hasAlert };
 }

@@ -1,16 +1,17 @@
-import type { ReactElement } from 'react';
 import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { useServices } from '../../../app/services.context';
 import { Banner } from '../../../shared/components';
 import type { RootState } from '../../../store';
 import { useAppSelector } from '../../../store/hooks';
+import { JOURNEY_UPDATES } from '../../journey/constants/notifications.constant';
 import { selectUnsentWork } from '../store/sync.selector';
 
 /** Most urgent first. */
 const NOTICES = [
   {
     type: 'alert',
-    title: 'Alert not sent yet',
+    title: JOURNEY_UPDATES.alertDelayed.title,
     message: 'We keep trying. If you need help, text or call your people.',
   },
   {
@@ -25,13 +26,13 @@ const NOTICES = [
   },
   {
     type: 'arrive',
-    title: 'Arrival not sent yet',
+    title: JOURNEY_UPDATES.arrivalDelayed.title,
     message: "Your people don't know you've arrived. We keep trying.",
   },
   {
     type: 'cancel',
     title: 'Cancellation not sent yet',
-    message: "Your people think you're still on the way. We keep trying.",
+    message: "Your people don't know that the journey ended. We keep trying.",
   },
   {
     type: 'points',

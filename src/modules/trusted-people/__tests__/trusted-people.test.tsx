@@ -5,7 +5,7 @@ import {
   LOST_REPLY,
 } from '../../../../test/fakes/fake-server';
 import { pressButton, pressControl } from '../../../../test/render';
-import { openPeople } from './open-people';
+import { openPeopleTab } from './trusted-people.support';
 
 async function reopenTab() {
   await pressControl('tab', 'Settings');
@@ -13,7 +13,7 @@ async function reopenTab() {
 }
 
 it('shows a skeleton while loading', async () => {
-  await openPeople(() => new Promise(() => {}));
+  await openPeopleTab(() => new Promise(() => {}));
 
   expect(
     screen.getByRole('progressbar', { name: 'Loading your people' }),
@@ -21,7 +21,7 @@ it('shows a skeleton while loading', async () => {
 });
 
 it('says "Add someone you trust" when the list is empty', async () => {
-  await openPeople([]);
+  await openPeopleTab([]);
 
   expect(
     await screen.findByRole('heading', { name: 'Add someone you trust' }),
@@ -29,7 +29,7 @@ it('says "Add someone you trust" when the list is empty', async () => {
 });
 
 it('lists the name, channel, masked number and status', async () => {
-  await openPeople([buildTrustedPerson({ phoneE164: '+447700900456' })]);
+  await openPeopleTab([buildTrustedPerson({ phoneE164: '+447700900456' })]);
 
   expect(await screen.findByRole('button', { name: /^Mum/ })).toHaveTextContent(
     /Mum.*WhatsApp · \+44 •••• 0456.*Active/,
@@ -37,7 +37,7 @@ it('lists the name, channel, masked number and status', async () => {
 });
 
 it('leads from the first person to the first journey', async () => {
-  await openPeople([buildTrustedPerson()]);
+  await openPeopleTab([buildTrustedPerson()]);
 
   await pressButton('Plan a journey');
 
@@ -47,14 +47,14 @@ it('leads from the first person to the first journey', async () => {
 });
 
 it('does not suggest a journey when everyone has opted out', async () => {
-  await openPeople([buildTrustedPerson({ optedOut: true })]);
+  await openPeopleTab([buildTrustedPerson({ optedOut: true })]);
   await screen.findByText('Opted out');
 
   expect(screen.queryByText('Plan a journey')).not.toBeOnTheScreen();
 });
 
 it('explains how an opted-out person returns', async () => {
-  await openPeople([buildTrustedPerson({ name: 'Alex', optedOut: true })]);
+  await openPeopleTab([buildTrustedPerson({ name: 'Alex', optedOut: true })]);
 
   expect(
     await screen.findByText(/Alex replied STOP. They can send START/),
@@ -63,7 +63,7 @@ it('explains how an opted-out person returns', async () => {
 
 it('shows a new opt-out when the tab is reopened', async () => {
   const person = buildTrustedPerson();
-  await openPeople([person]);
+  await openPeopleTab([person]);
   await screen.findByText('Active');
 
   person.optedOut = true;
@@ -73,7 +73,7 @@ it('shows a new opt-out when the tab is reopened', async () => {
 });
 
 it('does not offer an eleventh person', async () => {
-  await openPeople(
+  await openPeopleTab(
     Array.from({ length: 10 }, (_, index) =>
       buildTrustedPerson({ name: `Friend ${index}` }),
     ),
@@ -85,7 +85,7 @@ it('does not offer an eleventh person', async () => {
 });
 
 it('says when the phone is offline', async () => {
-  await openPeople(() => LOST_REPLY);
+  await openPeopleTab(() => LOST_REPLY);
 
   expect(
     await screen.findByRole('heading', { name: "You're offline" }),
@@ -93,7 +93,7 @@ it('says when the phone is offline', async () => {
 });
 
 it('loads the list on Retry after a server error', async () => {
-  const { server } = await openPeople(() =>
+  const { server } = await openPeopleTab(() =>
     buildErrorReply(500, 'internalError'),
   );
   await screen.findByText("Couldn't load your people");
@@ -107,7 +107,7 @@ it('loads the list on Retry after a server error', async () => {
 });
 
 it('keeps the loaded list when a refresh fails', async () => {
-  const { server } = await openPeople([buildTrustedPerson()]);
+  const { server } = await openPeopleTab([buildTrustedPerson()]);
 
   server.isReachable = false;
   await reopenTab();

@@ -6,7 +6,7 @@ import {
   StatusReply,
 } from '../../../../test/fakes/fake-server';
 import { enterText, pressButton, pressControl } from '../../../../test/render';
-import { openPeople } from './open-people';
+import { openPeopleTab } from './trusted-people.support';
 
 const PERSON_PATH = `/trusted-people/${buildTrustedPerson().id}`;
 
@@ -14,7 +14,7 @@ async function fillNewPerson({
   name = 'Jo',
   phoneNumber = '+34 612 34 56 78',
 } = {}) {
-  const app = await openPeople([]);
+  const app = await openPeopleTab([]);
   await pressButton('Add a person');
   await enterText('Name', name);
   await enterText('Phone number', phoneNumber);
@@ -22,7 +22,7 @@ async function fillNewPerson({
 }
 
 async function openPerson(person = buildTrustedPerson()) {
-  const app = await openPeople([person]);
+  const app = await openPeopleTab([person]);
   await pressButton(/^Mum/);
   return app;
 }
@@ -76,17 +76,20 @@ describe('adding', () => {
   });
 
   it.each(['duplicatePhoneNumber', 'ownPhoneNumber'] as const)(
-    'shows %s as a field error',
+    'shows %s until the phone number changes',
     async errorCode => {
       const { server } = await fillNewPerson();
       server.setReply(
         'POST /trusted-people',
         buildErrorReply(409, errorCode, 'Use another number.'),
       );
-
       await pressButton('Save');
+      await enterText('Name', 'Joanna');
+      await screen.findByRole('alert', { name: 'Use another number.' });
 
-      expect(await screen.findByText('Use another number.')).toBeOnTheScreen();
+      await enterText('Phone number', '+34 612 34 56 79');
+
+      expect(screen.queryByText('Use another number.')).toBeNull();
     },
   );
 

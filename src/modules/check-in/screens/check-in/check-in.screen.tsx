@@ -6,10 +6,10 @@ import { useAnnouncement } from '../../../../shared/hooks/use-announcement.hook'
 import { CheckInLayout } from '../../components/check-in-layout.component';
 import { CountdownRing } from '../../components/countdown-ring.component';
 import type { RingingCheckIn } from '../../store/check-in.selector';
+import { CHECK_IN_QUESTION } from '../../utils/check-in-text.util';
 import { styles } from './check-in.style';
 import { useCheckInViewModel } from './check-in.view-model';
 
-const QUESTION = 'Are you OK?';
 const MIN_REGULAR_HEIGHT = 740;
 
 export function CheckInScreen({
@@ -26,7 +26,7 @@ export function CheckInScreen({
     answerCheckIn,
   } = useCheckInViewModel(checkIn);
   const isShortScreen = useSafeAreaFrame().height < MIN_REGULAR_HEIGHT;
-  useAnnouncement(`${QUESTION} ${consequenceText}`);
+  useAnnouncement(`${CHECK_IN_QUESTION} ${consequenceText}`);
 
   return (
     <CheckInLayout
@@ -60,7 +60,7 @@ export function CheckInScreen({
         variant={isShortScreen ? 'display' : 'hero'}
         align="center"
       >
-        {QUESTION}
+        {CHECK_IN_QUESTION}
       </AppText>
       <View style={styles.explanation}>
         <AppText variant="headline" align="center">

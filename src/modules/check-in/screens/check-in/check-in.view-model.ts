@@ -1,13 +1,6 @@
 import { useEffect } from 'react';
 import { useServices } from '../../../../app/services.context';
-import {
-  CHECK_IN_TIMEOUT_MS,
-  MINUTE_MS,
-  SECOND_MS,
-  STOP_DURATION_MS,
-  type CheckInReason,
-  type JourneyMode,
-} from '../../../../core/domain';
+import { CHECK_IN_TIMEOUT_MS, SECOND_MS } from '../../../../core/domain';
 import { useAppSelector } from '../../../../store/hooks';
 import {
   selectActiveRecipients,
@@ -17,6 +10,7 @@ import { formatRecipientNames } from '../../../journey/utils/recipient.util';
 import { useServerTime } from '../../../sync/hooks/use-server-time.hook';
 import { selectIsOffline } from '../../../sync/store/sync.selector';
 import type { RingingCheckIn } from '../../store/check-in.selector';
+import { describeReason } from '../../utils/check-in-text.util';
 
 const URGENT_THRESHOLD_S = 10;
 
@@ -27,17 +21,6 @@ interface CheckInViewModel {
   reasonText: string;
   consequenceText: string;
   answerCheckIn(outcome: 'ok' | 'help'): void;
-}
-
-function describeReason(
-  reason: CheckInReason,
-  mode: JourneyMode = 'walk',
-): string {
-  return {
-    stop: `You haven't moved for ${STOP_DURATION_MS[mode] / MINUTE_MS} minutes.`,
-    offRoute: "You've left your route.",
-    overdue: "You're taking longer than expected.",
-  }[reason];
 }
 
 export function useCheckInViewModel({
@@ -68,7 +51,7 @@ export function useCheckInViewModel({
     isOffline,
     reasonText: describeReason(reason, mode),
     consequenceText: isUrgent
-      ? `We're about to send your location\nto ${names}.`
+      ? `We're about to send your location to ${names}.`
       : `If you don't answer, we'll send your location to ${names}.`,
     answerCheckIn(outcome) {
       adapters.haptics.playFeedback(outcome === 'ok' ? 'success' : 'warning');

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../../../app/services.context';
+import { View } from 'react-native';
 import {
   AppText,
   Badge,
@@ -8,27 +7,19 @@ import {
   IconCircle,
 } from '../../../../shared/components';
 import { useIsNarrow } from '../../../../shared/hooks/use-is-narrow.hook';
-import { spacing } from '../../../../shared/theme';
-import { useAppSelector } from '../../../../store/hooks';
 import { CallButton } from '../../../journey/components/call-button.component';
 import { SmsButton } from '../../../journey/components/sms-button.component';
-import { useAlertStatus } from '../../../journey/hooks/use-alert-status.hook';
-import { selectActiveRecipients } from '../../../journey/store/journey.selector';
-import {
-  formatRecipientNames,
-  summarizeDelivery,
-} from '../../../journey/utils/recipient.util';
 import { CheckInLayout } from '../../components/check-in-layout.component';
+import { styles } from './missed-check-in.style';
+import { useMissedCheckInViewModel } from './missed-check-in.view-model';
 
 export function MissedCheckInScreen(): ReactElement | null {
-  const { journey, checkIn } = useServices();
-  const alert = useAlertStatus();
-  const recipients = useAppSelector(selectActiveRecipients);
+  const { alert, recipientNames, delivery, resolveAlert, closeScreen } =
+    useMissedCheckInViewModel();
   const isNarrow = useIsNarrow();
   if (!alert) {
     return null;
   }
-  const delivery = summarizeDelivery(recipients);
   const isUndelivered = alert.phase === 'undelivered';
 
   return (
@@ -40,20 +31,20 @@ export function MissedCheckInScreen(): ReactElement | null {
             label="I'm safe, tell my people"
             variant={isUndelivered ? 'secondary' : 'inverse'}
             size="large"
-            onPress={journey.resolveAlert}
+            onPress={resolveAlert}
           />
           <Button
             label="Keep the alert on"
             variant={isUndelivered ? 'plain' : 'secondary'}
             size="large"
-            onPress={checkIn.dismissMissedCheckIn}
+            onPress={closeScreen}
           />
         </>
       }
     >
       {isUndelivered && <View style={styles.flexibleMargin} />}
       {!(isNarrow && isUndelivered) && (
-        <View style={styles.centred}>
+        <View style={styles.centered}>
           <IconCircle
             icon={alert.icon}
             tone={isUndelivered ? 'warning' : 'alert'}
@@ -66,11 +57,11 @@ export function MissedCheckInScreen(): ReactElement | null {
       </AppText>
       <AppText color="textSecondary" align="center">
         {alert.phase === 'sent'
-          ? `You didn't answer, so we sent your location to ${formatRecipientNames(recipients)}.`
+          ? `You didn't answer, so we alerted ${recipientNames}.`
           : `You didn't answer, so we raised an alert. ${alert.detail}.`}
       </AppText>
       {alert.phase === 'sent' && (
-        <View style={styles.centred}>
+        <View style={styles.centered}>
           <Badge label={delivery.text} tone={delivery.tone} />
         </View>
       )}
@@ -83,9 +74,3 @@ export function MissedCheckInScreen(): ReactElement | null {
     </CheckInLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  centred: { alignSelf: 'center', paddingBottom: spacing.sm },
-  flexibleMargin: { marginTop: 'auto' },
-  contactActions: { gap: spacing.sm, paddingTop: spacing.md },
-});

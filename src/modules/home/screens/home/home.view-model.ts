@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-
+import type { TrustedPerson } from '../../../../core/api/api.types';
 import { HOUR_MS, type Place } from '../../../../core/domain';
 import { useAppSelector } from '../../../../store/hooks';
-import type { TrustedPerson } from '../../../../core/api/api.types';
 import { useCurrentUser } from '../../../auth/hooks/use-current-user.hook';
 import type { JourneyDetails } from '../../../journey/store/journey-record.model';
 import {

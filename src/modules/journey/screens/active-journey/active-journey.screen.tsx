@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, ConfirmationSheet } from '../../../../shared/components';
 import { useAdapters } from '../../../../shared/context/adapters.context';
 import type { JourneyDetails } from '../../store/journey-record.model';
+import { describeCancellation } from '../../utils/cancellation.util';
 import { useStyles } from './active-journey.style';
 import { useActiveJourneyViewModel } from './active-journey.view-model';
 import { AlertActions } from './components/alert-actions.component';
@@ -83,11 +84,7 @@ export function ActiveJourneyScreen({
         isOpen={viewModel.isConfirmingCancellation}
         icon="eye-off"
         title="Cancel this journey?"
-        message={
-          alert
-            ? "Location sharing stops while your alert is still on, and we'll ask your people to call you. If you're fine, choose “I'm safe” instead."
-            : "Location sharing stops, and we'll tell your people that the journey ended."
-        }
+        message={describeCancellation(alert !== null)}
         confirmLabel="Yes, cancel it"
         cancelLabel="Keep sharing"
         onConfirm={viewModel.cancelJourney}

@@ -1,13 +1,11 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { isolateName } from '../../../../core/domain';
 import { AppText, Screen } from '../../../../shared/components';
-import { useAdapters } from '../../../../shared/context/adapters.context';
 import { useIsNarrow } from '../../../../shared/hooks/use-is-narrow.hook';
 import type { ArrivalView } from '../../store/delivery.selector';
 import type { JourneyDetails } from '../../store/journey-record.model';
-import { formatElapsedTime } from '../../utils/elapsed-time.util';
 import { styles } from './arrival.style';
+import { useArrivalViewModel } from './arrival.view-model';
 import { ArrivalDelivery } from './components/arrival-delivery.component';
 import { ArrivalMark } from './components/arrival-mark.component';
 import { SelfieStep } from './components/selfie-step.component';
@@ -23,12 +21,8 @@ export function ArrivalScreen({
   arrival,
   onDone,
 }: ArrivalScreenProps): ReactElement {
-  const { haptics } = useAdapters();
+  const { summary, isSelfieOffered } = useArrivalViewModel(journey, arrival);
   const isNarrow = useIsNarrow();
-
-  useEffect(() => {
-    haptics.playFeedback('success');
-  }, [haptics]);
 
   return (
     <Screen>
@@ -38,17 +32,13 @@ export function ArrivalScreen({
           You made it
         </AppText>
         <AppText color="textSecondary" align="center">
-          {`${isolateName(journey.destinationLabel)} · ${formatElapsedTime(journey.startedAt, arrival.occurredAt)}\nLocation sharing has stopped.`}
+          {`${summary}\nLocation sharing has stopped.`}
         </AppText>
       </View>
-      {arrival.isAwaitingSelfie && arrival.delivery !== 'delayed' ? (
+      {isSelfieOffered ? (
         <SelfieStep />
       ) : (
-        <ArrivalDelivery
-          journeyId={journey.id}
-          delivery={arrival.delivery}
-          onDone={onDone}
-        />
+        <ArrivalDelivery delivery={arrival.delivery} onDone={onDone} />
       )}
     </Screen>
   );

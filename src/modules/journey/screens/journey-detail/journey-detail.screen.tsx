@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { DAY_MS, POSITION_RETENTION_MS } from '../../../../core/domain';
 import {
   AppBar,
   Banner,
@@ -11,6 +10,7 @@ import {
   Section,
   Skeleton,
 } from '../../../../shared/components';
+import { POSITION_RETENTION_TEXT } from '../../../../shared/constants/retention.constant';
 import { radii } from '../../../../shared/theme';
 import { formatLongDate } from '../../../../shared/utils/date.util';
 import { JourneySummaryCard } from './components/journey-summary-card.component';
@@ -55,7 +55,7 @@ export function JourneyDetailScreen(): ReactElement {
           tone="primary"
           icon="lock-closed"
           title="The map has been deleted"
-          message={`We erase every location ${POSITION_RETENTION_MS / DAY_MS} days after a journey. The timeline stays.`}
+          message={`We erase every location ${POSITION_RETENTION_TEXT} after a journey. The timeline stays.`}
         />
       )}
       <Section label="Timeline">

@@ -11,12 +11,15 @@ import type {
   JourneySummary,
 } from '../../../../core/api/api.types';
 import type { RootStackParamList } from '../../../../navigation/navigation.types';
-import { useConfirmation } from '../../../../shared/hooks/use-confirmation.hook';
+import {
+  type Confirmation,
+  useConfirmation,
+} from '../../../../shared/hooks/use-confirmation.hook';
 import { showToast } from '../../../../shared/utils/toast.util';
 
 interface JourneyDetailViewModel {
   journeyQuery: UseQueryResult<JourneyDetail>;
-  deletion: ReturnType<typeof useConfirmation>;
+  deletion: Confirmation;
   closeScreen(): void;
 }
 

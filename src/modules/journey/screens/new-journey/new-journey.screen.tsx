@@ -12,12 +12,10 @@ import {
 } from '../../../../shared/components';
 import { MODE_APPEARANCES } from '../../utils/journey-mode.util';
 import { DestinationPicker } from './components/destination-picker.component';
-import {
-  DeviceWarnings,
-  RouteWarnings,
-} from './components/journey-warnings.component';
+import { DeviceWarnings } from './components/device-warnings.component';
 import { RecipientPicker } from './components/recipient-picker.component';
 import { RouteCard } from './components/route-card.component';
+import { RouteWarnings } from './components/route-warnings.component';
 import { StartFooter } from './components/start-footer.component';
 import { VehicleSection } from './components/vehicle-section.component';
 import { useNewJourneyViewModel } from './new-journey.view-model';

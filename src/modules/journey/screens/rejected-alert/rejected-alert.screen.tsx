@@ -7,6 +7,7 @@ import {
 } from '../../../../shared/components';
 import { CallButton } from '../../components/call-button.component';
 import { SmsButton } from '../../components/sms-button.component';
+import { ALERT_TITLES } from '../../constants/notifications.constant';
 
 /** For an alert that reached the server after the journey had ended. */
 export function RejectedAlertScreen({
@@ -26,7 +27,7 @@ export function RejectedAlertScreen({
     >
       <EmptyState
         illustration="emergencyCall"
-        title="Your alert was not sent"
+        title={ALERT_TITLES.rejected}
         message="This journey had already ended. Text or call your people from your own phone."
       />
       <EmergencyDisclaimer />

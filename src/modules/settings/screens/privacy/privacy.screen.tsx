@@ -8,6 +8,10 @@ import {
   Screen,
   Section,
 } from '../../../../shared/components';
+import {
+  POSITION_RETENTION_TEXT,
+  SELFIE_RETENTION_TEXT,
+} from '../../../../shared/constants/retention.constant';
 import { styles } from './privacy.style';
 
 const PRIVACY_STATEMENTS = [
@@ -24,7 +28,7 @@ const PRIVACY_STATEMENTS = [
   {
     icon: 'timer',
     title: 'Deleted automatically',
-    text: 'Locations go after 30 days, selfies after 24 hours. You can delete a journey sooner.',
+    text: `Locations go after ${POSITION_RETENTION_TEXT}, selfies after ${SELFIE_RETENTION_TEXT}. You can delete a journey sooner.`,
   },
   {
     icon: 'lock-closed',

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CHANNELS } from '../../../../core/domain';
 import type { RootStackParamList } from '../../../../navigation/navigation.types';
@@ -40,7 +40,6 @@ export function TrustedPersonFormScreen({
 >): ReactElement {
   const trustedPerson = route.params?.trustedPerson;
   const viewModel = useTrustedPersonFormViewModel(trustedPerson);
-  const [isDeleted, setIsDeleted] = useState(false);
   return (
     <Screen
       header={
@@ -72,7 +71,7 @@ export function TrustedPersonFormScreen({
         rules={nameRules}
         label="Name"
         icon="person-outline"
-        placeholder="What you call them"
+        placeholder="Like Mum or Jo"
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
@@ -115,12 +114,12 @@ export function TrustedPersonFormScreen({
       {trustedPerson && (
         <DeletePersonButton
           trustedPerson={trustedPerson}
-          onDeleted={() => setIsDeleted(true)}
+          onDeleted={viewModel.markDeleted}
         />
       )}
       <FormExitGuard
         isDirty={viewModel.isDirty}
-        isSaved={viewModel.isSaved || isDeleted}
+        isSaved={viewModel.isFinished}
       />
     </Screen>
   );

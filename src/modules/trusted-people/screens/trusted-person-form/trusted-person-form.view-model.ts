@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useServices } from '../../../../app/services.context';
 import { queryKeys } from '../../../../config/query-keys';
@@ -30,10 +31,12 @@ interface TrustedPersonFormViewModel {
   phoneNumberDescription: string | undefined;
   isDirty: boolean;
   isSaving: boolean;
-  isSaved: boolean;
+  /** The person is saved or deleted. */
+  isFinished: boolean;
   selectChannel(channel: Channel): void;
   focusPhoneNumber(): void;
   savePerson(): void;
+  markDeleted(): void;
 }
 
 function getDefaultValues(
@@ -62,6 +65,7 @@ export function useTrustedPersonFormViewModel(
 ): TrustedPersonFormViewModel {
   const repository = useServices().repositories.trustedPeople;
   const queryClient = useQueryClient();
+  const [isDeleted, setIsDeleted] = useState(false);
   const form = useForm({ defaultValues: getDefaultValues(trustedPerson) });
   const [name, phoneNumber, channel] = useWatch({
     control: form.control,
@@ -103,10 +107,11 @@ export function useTrustedPersonFormViewModel(
     phoneNumberDescription: describePhoneNumber(phoneNumber),
     isDirty: form.formState.isDirty,
     isSaving: saving.isPending,
-    isSaved: saving.isSuccess,
+    isFinished: saving.isSuccess || isDeleted,
     selectChannel: value =>
       form.setValue('channel', value, { shouldDirty: true }),
     focusPhoneNumber: () => form.setFocus('phoneNumber'),
     savePerson: form.handleSubmit(input => saving.mutate(input)),
+    markDeleted: () => setIsDeleted(true),
   };
 }

@@ -95,7 +95,7 @@ export function AlertHoldButton({
         focusable
         role="button"
         aria-label={LABEL}
-        accessibilityHint="Sends your exact location to your people"
+        accessibilityHint="Tells your people that you may need help, and where you are"
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={onAlert}
         // VoiceOver's double tap calls only this handler; TalkBack's calls the action.

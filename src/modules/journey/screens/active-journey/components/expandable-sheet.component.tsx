@@ -124,7 +124,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.surface,
     backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
+    // The first shadow is the top edge, since the second is invisible on a dark map.
+    boxShadow: `0 -1px 0 ${colors.border}, ${shadows.floating}`,
   },
   fullHeight: { borderColor: colors.border },
   handle: {

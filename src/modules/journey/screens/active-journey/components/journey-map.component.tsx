@@ -56,7 +56,7 @@ export function JourneyMap({
           label="Recentre the map"
           color="primaryText"
           style={[
-            styles.recentreButton,
+            styles.recenterButton,
             { bottom: insets.bottom + spacing.xxl },
           ]}
           onPress={() => setIsFollowing(true)}
@@ -67,5 +67,5 @@ export function JourneyMap({
 }
 
 const styles = StyleSheet.create({
-  recentreButton: { position: 'absolute', right: spacing.lg },
+  recenterButton: { position: 'absolute', right: spacing.lg },
 });

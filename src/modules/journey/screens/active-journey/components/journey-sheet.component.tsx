@@ -5,11 +5,12 @@ import { useIsNarrow } from '../../../../../shared/hooks/use-is-narrow.hook';
 import { useAppSelector } from '../../../../../store/hooks';
 import { RejectionBanner } from '../../../../sync/components/rejection-banner.component';
 import { SyncBanner } from '../../../../sync/components/sync-banner.component';
+import { JourneyEta } from '../../../components/journey-eta.component';
 import { NoRouteBanner } from '../../../components/no-route-banner.component';
 import { OtherPhoneBanner } from '../../../components/other-phone-banner.component';
 import { PermissionBanners } from '../../../components/permission-banners.component';
 import { RecipientRows } from '../../../components/recipient-rows.component';
-import { JourneyEta } from '../../../components/journey-eta.component';
+import { JOURNEY_UPDATES } from '../../../constants/notifications.constant';
 import type { AlertStatus } from '../../../hooks/use-alert-status.hook';
 import type { JourneyDetails } from '../../../store/journey-record.model';
 import {
@@ -45,8 +46,8 @@ function ProgressSummary({
         <Banner
           tone="warning"
           icon="warning"
-          title="We couldn't reach your people"
-          message="Contact them directly, so that someone knows where you are."
+          title={JOURNEY_UPDATES.recipientsFailed.title}
+          message={JOURNEY_UPDATES.recipientsFailed.body}
           action={{ label: 'Send the link yourself', onPress: onShareLink }}
         />
       )}
@@ -120,7 +121,6 @@ export function JourneySheet({
     >
       {!hasNotesInSummary && <JourneyNotes journey={journey} />}
       {hasToggle && <RecipientRows recipients={recipients} />}
-
       <PermissionBanners names={['backgroundLocation']} />
       <Button
         label="Share live link"

@@ -35,10 +35,9 @@ export function JourneyTopBar({
         isFloating
         icon="chevron-down"
         label="Back to Home"
-        style={styles.outline}
         onPress={navigation.goBack}
       />
-      <View style={[styles.notices, styles.outline]}>
+      <View style={styles.notices}>
         <View style={styles.sharing}>
           <SharingNotice />
         </View>
@@ -69,11 +68,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  outline: { borderWidth: 1, borderColor: colors.border },
   notices: {
     flexShrink: 1,
     overflow: 'hidden',
+    borderWidth: 1,
     borderRadius: radii.sheet,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },

@@ -4,6 +4,7 @@ import {
   AppText,
   AvatarStack,
   Icon,
+  InlineIcon,
   Touchable,
 } from '../../../../../shared/components';
 import { useIsNarrow } from '../../../../../shared/hooks/use-is-narrow.hook';
@@ -43,7 +44,12 @@ export function RecipientSummary({
       <View style={styles.text}>
         <AppText variant="headline">{title}</AppText>
         <View style={styles.status}>
-          <Icon name={icon} size={16} color={`${tone}Text`} />
+          <InlineIcon
+            name={icon}
+            textVariant="caption"
+            size={16}
+            color={`${tone}Text`}
+          />
           <AppText variant="caption" color={`${tone}Text`} style={styles.text}>
             {text}
           </AppText>
@@ -60,5 +66,5 @@ export function RecipientSummary({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  status: { flexDirection: 'row', gap: spacing.xs },
 });

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { isolateName } from '../../../../../core/domain';
 import {
   AppText,
   Card,
@@ -11,7 +10,7 @@ import {
 import { spacing } from '../../../../../shared/theme';
 import type { JourneyDetails } from '../../../store/journey-record.model';
 import { MODE_APPEARANCES } from '../../../utils/journey-mode.util';
-import { EMPTY_VEHICLE } from '../../../utils/vehicle.util';
+import { EMPTY_VEHICLE, listVehicleDetails } from '../../../utils/vehicle.util';
 
 export function VehicleRow({
   journey,
@@ -19,11 +18,10 @@ export function VehicleRow({
   journey: JourneyDetails;
 }): ReactElement {
   const navigation = useNavigation();
-  const { plate, description, driverName } = journey.vehicle ?? EMPTY_VEHICLE;
   const mode = MODE_APPEARANCES[journey.mode];
-  const [title, ...details] = [plate, description, driverName]
-    .filter(Boolean)
-    .map(isolateName);
+  const [title, ...details] = listVehicleDetails(
+    journey.vehicle ?? EMPTY_VEHICLE,
+  );
 
   return (
     <Card>

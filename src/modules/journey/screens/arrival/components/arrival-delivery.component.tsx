@@ -2,21 +2,22 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   AppText,
+  Banner,
   Button,
   Card,
-  Banner,
   Illustration,
 } from '../../../../../shared/components';
 import { useIsNarrow } from '../../../../../shared/hooks/use-is-narrow.hook';
+import { useAppSelector } from '../../../../../store/hooks';
 import { CallButton } from '../../../components/call-button.component';
 import { RecipientRows } from '../../../components/recipient-rows.component';
 import { SmsButton } from '../../../components/sms-button.component';
+import { JOURNEY_UPDATES } from '../../../constants/notifications.constant';
 import type { Delivery } from '../../../store/delivery.selector';
+import { selectRecipients } from '../../../store/journey.selector';
 import { styles } from '../arrival.style';
-import { useArrivalRecipients } from '../use-arrival-recipients.hook';
 
 interface ArrivalDeliveryProps {
-  journeyId: string;
   delivery: Delivery;
   onDone(): void;
 }
@@ -54,19 +55,16 @@ function UndeliveredArrival({
   );
 }
 
-function ConfirmedArrival({
-  journeyId,
-  onDone,
-}: Omit<ArrivalDeliveryProps, 'delivery'>): ReactElement {
+function ConfirmedArrival({ onDone }: { onDone(): void }): ReactElement {
   const isNarrow = useIsNarrow();
-  const recipients = useArrivalRecipients(journeyId);
+  const recipients = useAppSelector(selectRecipients);
   const statuses = recipients.map(recipient => recipient.lastMessageStatus);
   const isSent = statuses.includes('sent') || statuses.includes('delivered');
 
   if (!isSent && !statuses.includes('queued')) {
     return (
       <UndeliveredArrival
-        title="We couldn't reach your people"
+        title={JOURNEY_UPDATES.recipientsFailed.title}
         message="Contact them directly, so they know you're there."
         onDone={onDone}
       />
@@ -89,7 +87,6 @@ function ConfirmedArrival({
 }
 
 export function ArrivalDelivery({
-  journeyId,
   delivery,
   onDone,
 }: ArrivalDeliveryProps): ReactElement {
@@ -106,12 +103,12 @@ export function ArrivalDelivery({
     case 'delayed':
       return (
         <UndeliveredArrival
-          title="Arrival not sent yet"
+          title={JOURNEY_UPDATES.arrivalDelayed.title}
           message="We keep trying, but your people may be alerted if it takes too long. A text from your own phone may still get through."
           onDone={onDone}
         />
       );
     case 'sent':
-      return <ConfirmedArrival journeyId={journeyId} onDone={onDone} />;
+      return <ConfirmedArrival onDone={onDone} />;
   }
 }

@@ -1,11 +1,6 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import {
-  HOUR_MS,
-  MINUTE_MS,
-  SELFIE_RETENTION_MS,
-  SELFIE_WAIT_MS,
-} from '../../../../../core/domain';
+import { MINUTE_MS, SELFIE_WAIT_MS } from '../../../../../core/domain';
 import type { Selfie } from '../../../../../core/interfaces/camera.interface';
 import {
   AppText,
@@ -13,6 +8,7 @@ import {
   Button,
   EmptyState,
 } from '../../../../../shared/components';
+import { SELFIE_RETENTION_TEXT } from '../../../../../shared/constants/retention.constant';
 import { useAdapters } from '../../../../../shared/context/adapters.context';
 import { useAppSelector } from '../../../../../store/hooks';
 import { selectActiveRecipients } from '../../../store/journey.selector';
@@ -68,7 +64,7 @@ function SelfieCamera({ state }: { state: SelfieState }): ReactElement {
           <camera.Preview {...state.previewProps} />
         </SelfieFrame>
         <Caption
-          text={`Add a selfie so they can see you're there.\nIt is deleted after ${SELFIE_RETENTION_MS / HOUR_MS} hours.`}
+          text={`Add a selfie so they can see you're there.\nIt is deleted after ${SELFIE_RETENTION_TEXT}.`}
         />
       </View>
       <View style={styles.actions}>

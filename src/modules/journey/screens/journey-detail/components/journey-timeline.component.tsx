@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { JourneyDetail } from '../../../../../core/api/api.types';
 import { formatTime } from '../../../../../core/domain';
 import { AppText, IconCircle } from '../../../../../shared/components';
-import { useIsNarrow } from '../../../../../shared/hooks/use-is-narrow.hook';
+import { useIsLargeText } from '../../../../../shared/hooks/use-is-large-text.hook';
 import { createThemedStyles, spacing } from '../../../../../shared/theme';
 import { describeEvent } from '../../../utils/journey-event.util';
 
@@ -13,7 +13,7 @@ export function JourneyTimeline({
   journey: JourneyDetail;
 }): ReactElement {
   const styles = useStyles();
-  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
 
   return (
     <View role="list" style={styles.timeline}>
@@ -27,7 +27,7 @@ export function JourneyTimeline({
                 <View style={styles.connector} />
               )}
             </View>
-            <View style={[styles.content, !isNarrow && styles.row]}>
+            <View style={[styles.content, !isLargeText && styles.row]}>
               <View style={styles.text}>
                 <AppText variant="headline">{title}</AppText>
                 {detail ? (
@@ -52,12 +52,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   event: { flexDirection: 'row', gap: spacing.md },
   marker: { alignItems: 'center' },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
-  content: { flex: 1, paddingTop: spacing.xs, paddingBottom: spacing.screen },
+  content: {
+    flex: 1,
+    paddingTop: spacing.xs + spacing.xxs,
+    paddingBottom: spacing.screen,
+  },
   row: {
     flexDirection: 'row',
     justifyContent: 'space-between',
     gap: spacing.md,
   },
   text: { flexShrink: 1, gap: spacing.xxs },
-  time: { paddingTop: spacing.xxs },
+  time: { flexShrink: 0, paddingTop: spacing.xxs },
 }));

@@ -3,7 +3,7 @@ import type { RequestHandler } from '../../../../test/fakes/fake-server';
 import { pressControl, renderApp } from '../../../../test/render';
 import type { TrustedPerson } from '../../../core/api/api.types';
 
-export async function openPeople(reply: TrustedPerson[] | RequestHandler) {
+export async function openPeopleTab(reply: TrustedPerson[] | RequestHandler) {
   const app = await buildTestApp();
   app.server.setReply(
     'GET /trusted-people',

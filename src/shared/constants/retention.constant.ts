@@ -1,0 +1,9 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  POSITION_RETENTION_MS,
+  SELFIE_RETENTION_MS,
+} from '../../core/domain';
+
+export const POSITION_RETENTION_TEXT = `${POSITION_RETENTION_MS / DAY_MS}\u00A0days`;
+export const SELFIE_RETENTION_TEXT = `${SELFIE_RETENTION_MS / HOUR_MS}\u00A0hours`;
