@@ -4,11 +4,12 @@ import type { FastifyRequest } from 'fastify';
 import { Type } from 'typebox';
 import { MAX_SELFIE_BYTES } from '../../domain/index.ts';
 import { ApiError } from '../../errors.ts';
-import { idParamsSchema } from '../../schemas/common.schema.ts';
+import { errorSchema, idParamsSchema } from '../../schemas/common.schema.ts';
 import type { JourneyRouteOptions } from '../journeys/journey-context.ts';
 import { getJourneyKey } from '../journeys/journey-key.ts';
 import { journeyStatusSchema } from '../journeys/journey.schema.ts';
-import { attachSelfie, getSelfieImage } from './selfie.service.ts';
+import { readLivePageHtml } from '../live-page/live-page.service.ts';
+import { attachSelfie, findSharedSelfie } from './selfie.service.ts';
 
 async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
   try {
@@ -68,15 +69,42 @@ export const selfieLinkRoutes: FastifyPluginAsyncTypebox<
         operationId: 'getSelfie',
         summary: 'Get an arrival selfie, for 24 hours after its upload',
         params: Type.Object({ token: Type.String() }),
-        produces: ['image/jpeg'],
         response: {
-          200: Type.Unsafe<Buffer>({ type: 'string', format: 'binary' }),
+          200: {
+            description: 'The selfie',
+            content: {
+              'image/jpeg': {
+                schema: Type.Unsafe<Buffer>({
+                  type: 'string',
+                  format: 'binary',
+                }),
+              },
+            },
+          },
+          404: {
+            description: 'Expired, deleted or unknown. A browser gets a page',
+            content: {
+              'application/json': { schema: errorSchema },
+              'text/html': { schema: Type.String() },
+            },
+          },
         },
       },
     },
     async (request, reply) => {
-      const image = await getSelfieImage(journeyContext, request.params.token);
-      return reply.type('image/jpeg').send(image);
+      const image = await findSharedSelfie(
+        journeyContext,
+        request.params.token,
+      );
+      if (image) {
+        return reply.type('image/jpeg').send(image);
+      }
+      if (!request.headers.accept?.includes('text/html')) {
+        throw new ApiError('notFound');
+      }
+      // At this path the live page says that the photo has expired.
+      const html = await readLivePageHtml(journeyContext.config);
+      return reply.code(404).type('text/html; charset=utf-8').send(html);
     },
   );
 };

@@ -65,18 +65,11 @@ export async function attachSelfie(
   return getJourneyStatus(context, key);
 }
 
-export async function getSelfieImage(
+export async function findSharedSelfie(
   { database, clock }: ServerContext,
   token: string,
-): Promise<Buffer> {
-  const image =
-    isToken(token) &&
-    (await findSelfieImage(database, token, clock.getCurrentTime()));
-  if (!image) {
-    throw new ApiError(
-      'notFound',
-      'This photo is no longer available. Selfies are deleted after 24 hours.',
-    );
-  }
-  return image;
+): Promise<Buffer | undefined> {
+  return isToken(token)
+    ? findSelfieImage(database, token, clock.getCurrentTime())
+    : undefined;
 }
