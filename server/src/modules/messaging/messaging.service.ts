@@ -1,4 +1,5 @@
 import PQueue from 'p-queue';
+import { Counter } from 'prom-client';
 import type { ServerContext } from '../../context.ts';
 import { renderSignInCode } from '../../domain/index.ts';
 import type { Worker } from '../../worker.ts';
@@ -34,6 +35,12 @@ export function createMessaging(
   const signInCodeQueue = new PQueue({
     concurrency: MAX_CONCURRENT_SIGN_IN_CODES,
   });
+  const failureCounter = new Counter({
+    name: 'waylight_delivery_failures_total',
+    help: 'Failures that a provider reported after accepting the message',
+    labelNames: ['channel', 'result'],
+    registers: [context.metricsRegistry],
+  });
   registerUnsentAlertGauge(context);
 
   return {
@@ -67,6 +74,7 @@ export function createMessaging(
       for (const report of reports) {
         if (report.status === 'failed') {
           const { messageId, channel, error, errorClass } = report;
+          failureCounter.inc({ channel, result: errorClass });
           context.logger[getLogLevel(report)](
             { messageId, channel, error, errorClass },
             'Delivery failed',

@@ -68,6 +68,21 @@ it.each([
   },
 );
 
+it('counts a template fault that a failed status reports', async () => {
+  const { app, context, message } = await sendStartMessage();
+  const status = {
+    status: 'failed',
+    biz_opaque_callback_data: message?.id,
+    errors: [{ code: 132015 }],
+  };
+
+  await app.inject(buildWhatsAppWebhook({ statuses: [status] }));
+
+  expect(await context.metricsRegistry.metrics()).toContain(
+    'waylight_delivery_failures_total{channel="whatsapp",result="operator"} 1',
+  );
+});
+
 it('applies a status that arrives days late', async () => {
   const { recipient, message, postStatuses, advanceTime } =
     await sendStartMessage();
