@@ -35,7 +35,11 @@ closeWithGrace({ delay: 30_000 }, async ({ err }) => {
 
 startWorkers(services);
 await app
-  .listen({ host: config.HOST, port: config.PORT })
+  .listen({
+    host: config.HOST,
+    port: config.PORT,
+    listenTextResolver: () => 'Listening',
+  })
   .catch((error: NodeJS.ErrnoException) =>
     exitWithMessage(
       `Cannot listen on port ${config.PORT} (${error.code}). Stop the program that uses it, or set PORT.`,
