@@ -3,7 +3,7 @@ import { createSerialExecutor } from '../../../core/utils/serial-executor.util';
 import type { RootState } from '../../../store';
 import type { JourneyContext } from './journey-context.interface';
 
-/** Keeps one thing outside the store, such as the tracker or the ring, equal to a selected value. */
+/** Keeps one resource outside the store, such as the tracker or the ring, equal to a selected value. */
 export interface StateEffect {
   /** Applies the value if it changed. A failure is reported and retried on a later call. */
   applyChange(): Promise<void>;
