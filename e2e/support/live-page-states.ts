@@ -46,9 +46,9 @@ function createLongTextOptions(name: string): SharedJourneyOptions {
   };
 }
 
-const move: Step = ({ journey }) => journey.moveTo(0.45);
-const raiseAlert: Step = ({ journey }) => journey.sendCommand('alert');
-const loseSignal: Step = ({ devApi }) => devApi.advanceClock(601);
+const uploadPosition: Step = ({ journey }) => journey.moveTo(0.45);
+const sendAlert: Step = ({ journey }) => journey.sendCommand('alert');
+const exceedNoSignalTimeout: Step = ({ devApi }) => devApi.advanceClock(601);
 
 function reportCheckIn(outcome: string, reason: string): Step {
   return ({ journey }) =>
@@ -85,12 +85,12 @@ export const LIVE_PAGE_STATES: Record<string, LivePageState> = {
     expectedStatus: /On the way.*Waiting for the first location/,
   },
   walking: {
-    stepsBeforeLoad: [move],
+    stepsBeforeLoad: [uploadPosition],
     expectedStatus: /On the way.*Maya is heading to/,
   },
   taxi: {
     options: TAXI,
-    stepsBeforeLoad: [move],
+    stepsBeforeLoad: [uploadPosition],
     expectedStatus: 'On the way',
   },
   'stale-position': {
@@ -103,42 +103,42 @@ export const LIVE_PAGE_STATES: Record<string, LivePageState> = {
     expectedStatus: 'No new location since',
   },
   'check-in': {
-    stepsBeforeLoad: [move, reportCheckIn('pending', 'stop')],
+    stepsBeforeLoad: [uploadPosition, reportCheckIn('pending', 'stop')],
     expectedStatus: /Check-in pending.*Maya stopped for 5 minutes/,
   },
   'alert-manual': {
-    stepsBeforeLoad: [move, raiseAlert],
+    stepsBeforeLoad: [uploadPosition, sendAlert],
     expectedStatus: /Alert.*Maya may need help.*pressed the button/,
   },
   'alert-help': {
-    stepsBeforeLoad: [move, reportCheckIn('help', 'stop')],
-    expectedStatus: /Alert.*I need help/,
+    stepsBeforeLoad: [uploadPosition, reportCheckIn('help', 'stop')],
+    expectedStatus: /Alert.*I\sneed\shelp/,
   },
   'alert-stop': {
-    stepsBeforeLoad: [move, reportCheckIn('missed', 'stop')],
+    stepsBeforeLoad: [uploadPosition, reportCheckIn('missed', 'stop')],
     expectedStatus: /Alert.*stopped for 5 minutes and didn't answer/,
   },
   'alert-off-route': {
     options: TAXI,
-    stepsBeforeLoad: [move, reportCheckIn('missed', 'offRoute')],
+    stepsBeforeLoad: [uploadPosition, reportCheckIn('missed', 'offRoute')],
     expectedStatus: /Alert.*left the planned route/,
   },
   'alert-overdue': {
-    stepsBeforeLoad: [move, reportCheckIn('missed', 'overdue')],
+    stepsBeforeLoad: [uploadPosition, reportCheckIn('missed', 'overdue')],
     expectedStatus: /Alert.*is running late/,
   },
   'alert-no-signal': {
-    stepsBeforeLoad: [move, loseSignal],
+    stepsBeforeLoad: [uploadPosition, exceedNoSignalTimeout],
     expectedStatus: /Alert.*no location for 10 minutes/,
   },
   'alert-no-position': {
-    stepsBeforeLoad: [raiseAlert],
+    stepsBeforeLoad: [sendAlert],
     expectedStatus: 'Alert',
   },
   'alert-resolved': {
     stepsBeforeLoad: [
-      move,
-      raiseAlert,
+      uploadPosition,
+      sendAlert,
       ({ journey }) => journey.sendCommand('alert/resolve'),
     ],
     expectedStatus: /On the way.*Maya says they're safe/,
@@ -156,7 +156,7 @@ export const LIVE_PAGE_STATES: Record<string, LivePageState> = {
     expectedStatus: /^Journey ended$/,
   },
   'viewer-offline': {
-    stepsBeforeLoad: [move],
+    stepsBeforeLoad: [uploadPosition],
     stepsAfterLoad: [
       ({ page }) => page.route(STATE_URL_PATTERN, route => route.abort()),
     ],
@@ -168,26 +168,26 @@ export const LIVE_PAGE_STATES: Record<string, LivePageState> = {
       destination: { label: 'Home', formatted: 'Wellington, New Zealand' },
       timeZone: 'Pacific/Auckland',
     },
-    stepsBeforeLoad: [move],
+    stepsBeforeLoad: [uploadPosition],
     expectedStatus: 'On the way',
   },
   'no-webgl': {
-    stepsBeforeLoad: [move, raiseAlert, disableWebGl],
+    stepsBeforeLoad: [uploadPosition, sendAlert, disableWebGl],
     expectedStatus: 'Alert',
   },
   'long-latin-names': {
     options: createLongTextOptions(LONG_NAMES[4]),
-    stepsBeforeLoad: [move, raiseAlert],
+    stepsBeforeLoad: [uploadPosition, sendAlert],
     expectedStatus: LONG_NAMES[4],
   },
   'long-arabic-names': {
     options: createLongTextOptions(LONG_NAMES[1]),
-    stepsBeforeLoad: [move],
+    stepsBeforeLoad: [uploadPosition],
     expectedStatus: LONG_NAMES[1],
   },
   'long-chinese-names': {
     options: createLongTextOptions(LONG_NAMES[2]),
-    stepsBeforeLoad: [move, reportCheckIn('pending', 'offRoute')],
+    stepsBeforeLoad: [uploadPosition, reportCheckIn('pending', 'offRoute')],
     expectedStatus: LONG_NAMES[2],
   },
 };

@@ -32,11 +32,13 @@ function Footnote({ journey }: { journey: OpenShareState }): VNode {
 interface JourneyDetailsProps {
   journey: OpenShareState;
   isMapMissing: boolean;
+  hasPollFailed: boolean;
 }
 
 export function JourneyDetails({
   journey,
   isMapMissing,
+  hasPollFailed,
 }: JourneyDetailsProps): VNode {
   const { position, alert, pendingCheckIn } = journey;
   const isActive = journey.state === 'active';
@@ -45,7 +47,7 @@ export function JourneyDetails({
 
   return (
     <>
-      {position && isActive && (
+      {position && isActive && !hasPollFailed && (
         <p class="update-time">
           Updated <PositionAge recordedAt={position.recordedAt} />
         </p>

@@ -45,7 +45,11 @@ export function LivePage({ sharePath }: { sharePath: string }): VNode {
             notices={journey ? listNotices(journey, poll.hasPollFailed) : []}
           />
           {journey && (
-            <JourneyDetails journey={journey} isMapMissing={isMapMissing} />
+            <JourneyDetails
+              journey={journey}
+              isMapMissing={isMapMissing}
+              hasPollFailed={poll.hasPollFailed}
+            />
           )}
           {status.kind === 'loading' && (
             <div class="skeleton">

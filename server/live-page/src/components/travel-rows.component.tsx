@@ -47,19 +47,10 @@ export function TravelRows({ journey }: { journey: OpenShareState }): VNode {
   const { state, mode, vehicle, destination } = journey;
   const { label, icon } = MODE_APPEARANCES[mode];
   const vehicleRow = vehicle && <VehicleRow mode={mode} vehicle={vehicle} />;
-  const address = isolateName(destination.formatted);
 
   // On the way, the heading already names the destination.
-  if (state === 'active') {
-    return (
-      vehicleRow ?? (
-        <DetailRow
-          icon={icon}
-          title={label}
-          caption={address && `Destination: ${address}`}
-        />
-      )
-    );
+  if (state === 'active' && vehicleRow) {
+    return vehicleRow;
   }
   return (
     <>
@@ -67,7 +58,7 @@ export function TravelRows({ journey }: { journey: OpenShareState }): VNode {
       <DetailRow
         icon={vehicle ? 'flag' : icon}
         title={`${label} ${formatDestination(destination.label)}`}
-        caption={address}
+        caption={isolateName(destination.formatted)}
       />
     </>
   );

@@ -61,7 +61,7 @@ function describeAlertCause(
     case 'manual':
       return `${name} pressed the button to ask for help.`;
     case 'help':
-      return `${name} answered “I need help” when we checked in.`;
+      return `${name} answered “I\u00A0need\u00A0help” when we checked in.`;
     case 'noSignal':
       return `${name}'s phone sent no location for ${NO_SIGNAL_TIMEOUT_MS / MINUTE_MS} minutes. It may have no signal or no battery.`;
     default:
