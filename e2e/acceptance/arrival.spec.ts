@@ -1,13 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { TrustedPerson } from '../../src/core/api/api.types';
 import { MAX_SELFIE_BYTES } from '../../src/core/domain';
-import { pressButton } from '../support/controls';
+import { getHeading, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import {
-  getHeading,
-  startJourney,
-  startShortWalk,
-} from '../support/journey-actions';
+import { startJourney, startShortWalk } from '../support/journey-actions';
 import { openLivePage } from '../support/live-page';
 
 /** Makes the camera return `byteCount` zero bytes. */
@@ -38,6 +34,7 @@ test.describe('with selfies on by default', () => {
 
   test('Arrival with selfie', async ({ page, context, phone, inbox }) => {
     const shareLink = await inbox.waitForShareLink(person);
+    await expect.poll(phone.getState).toMatchObject({ isTracking: true });
 
     await pressButton(page, "I've arrived");
     await pressButton(page, 'Take a selfie');

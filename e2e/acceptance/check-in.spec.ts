@@ -1,9 +1,8 @@
 import type { TrustedPerson } from '../../src/core/api/api.types';
-import { pressButton } from '../support/controls';
+import { getHeading, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
   getAlertButton,
-  getHeading,
   skipToCheckIn,
   startJourney,
   startShortWalk,

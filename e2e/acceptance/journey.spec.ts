@@ -1,15 +1,15 @@
-import { pressButton } from '../support/controls';
+import { getHeading, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
   cancelJourney,
   DESTINATION,
   dragMap,
   fillVehicle,
-  getHeading,
   startJourney,
   submitJourney,
 } from '../support/journey-actions';
 import { openLivePage } from '../support/live-page';
+import { STATE_URL_PATTERN } from '../support/live-page-states';
 
 test('Empty trusted list', async ({ page, phone, account }) => {
   await phone.launch(account, { hasMap: false });
@@ -48,8 +48,13 @@ test('Vehicle details', async ({ page, context, phone, account, inbox }) => {
   await pressButton(page, /Edit vehicle/);
   await fillVehicle(page);
   await pressButton(page, 'Save');
+  await expect(page.getByRole('button', { name: '4821 KLM' })).toBeVisible();
+  const nextPoll = await livePage.waitForRequest(STATE_URL_PATTERN);
+  await nextPoll.response();
+  await livePage.route(STATE_URL_PATTERN, route => route.abort());
 
   await expect(livePage.getByText('4821 KLM')).toBeVisible();
+  await expect(livePage.getByText('White Toyota')).toBeVisible();
 });
 
 test('Dragging the sheet up reveals the share button', async ({

@@ -96,8 +96,8 @@ test('an alert recentres a panned map', async ({ page, account, devApi }) => {
 });
 
 for (const [title, reducedMotion, expectedCount] of [
-  ['the marker glides to a new position', 'no-preference', 1],
-  ['the marker does not glide under reduced motion', 'reduce', 0],
+  ['the marker is animated to a new position', 'no-preference', 1],
+  ['the marker is not animated under reduced motion', 'reduce', 0],
 ] as const) {
   test(title, async ({ page, context, account, devApi }) => {
     const journey = await showLivePageState(

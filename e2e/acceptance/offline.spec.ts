@@ -18,7 +18,7 @@ test('Offline queueing', async ({ page, phone, account }) => {
   await phone.update({ isOnline: false });
   await phone.skipTime(3 * 60);
   await expect(
-    page.getByText('Offline · your route is being saved'),
+    page.getByRole('alert').getByText('Offline · your route is being saved'),
   ).toBeVisible();
   const upload = page.waitForRequest('**/points');
   await phone.update({ isOnline: true });

@@ -1,5 +1,5 @@
 import { generatePhoneNumber } from '../support/account';
-import { pressButton } from '../support/controls';
+import { getHeading, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
   enterCode,
@@ -40,9 +40,7 @@ test('A new traveller goes through Onboarding to Trusted People', async ({
   await page.getByRole('checkbox', { name: 'I understand' }).click();
   await pressButton(page, 'Choose my people');
 
-  await expect(
-    page.getByRole('heading', { name: 'Trusted people' }),
-  ).toBeVisible();
+  await expect(getHeading(page, 'Trusted people')).toBeVisible();
   expect(Object.values((await phone.getState()).permissions)).not.toContain(
     'denied',
   );

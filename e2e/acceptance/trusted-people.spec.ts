@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { openTab, pressButton } from '../support/controls';
+import { getHeading, openTab, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 async function submitNewPerson(page: Page, name: string, phoneNumber: string) {
@@ -75,9 +75,7 @@ test('A person is deleted after a confirmation', async ({
   await pressButton(page, 'Remove person');
   await pressButton(page, 'Remove');
 
-  await expect(
-    page.getByRole('heading', { name: 'Add someone you trust' }),
-  ).toBeVisible();
+  await expect(getHeading(page, 'Add someone you trust')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
@@ -96,8 +94,6 @@ test('Closing an unsaved form asks each time', async ({
   await pressButton(page, 'Close');
   await pressButton(page, 'Discard');
 
-  await expect(
-    page.getByRole('heading', { name: 'Trusted people' }),
-  ).toBeVisible();
+  await expect(getHeading(page, 'Trusted people')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });

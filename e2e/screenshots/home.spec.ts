@@ -8,6 +8,7 @@ import {
 } from '../support/journey-actions';
 import {
   captureJourneyState,
+  failRequests,
   suspendRequests,
 } from '../support/journey-screenshots';
 
@@ -15,6 +16,10 @@ test('Home of a new traveller', async ({ page, phone, account }) => {
   await suspendRequests(page, '**/journeys');
   await phone.launch(account);
   await captureJourneyState(page, 'home-loading', 'Recent journeys');
+
+  await failRequests(page, '**/journeys');
+  await phone.relaunch();
+  await captureJourneyState(page, 'home-error', "Couldn't load your journeys");
 
   await page.unrouteAll();
   await phone.relaunch();

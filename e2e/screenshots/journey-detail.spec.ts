@@ -10,6 +10,7 @@ import {
 } from '../support/journey-actions';
 import {
   captureJourneyState,
+  failRequests,
   suspendRequests,
 } from '../support/journey-screenshots';
 import { captureState } from '../support/screenshots';
@@ -39,7 +40,11 @@ test('A walk with a check-in', async ({ page, phone, account }) => {
   await pressButton(page, HISTORY_ROW);
   await captureJourneyState(page, 'detail-offline', "You're offline");
 
+  await failRequests(page, '**/journeys/*');
+  await phone.skipTime(1);
   await phone.update({ isOnline: true });
+  await captureJourneyState(page, 'detail-error', "Couldn't load this journey");
+
   await suspendRequests(page, '**/journeys/*');
   await pressButton(page, 'Retry');
   await page.getByRole('progressbar').first().waitFor();

@@ -9,6 +9,7 @@ import {
 } from '../support/journey-actions';
 import {
   captureJourneyState,
+  failRequests,
   suspendRequests,
 } from '../support/journey-screenshots';
 
@@ -40,7 +41,15 @@ test('Destination search', async ({ page, phone, account }) => {
     "You're offline",
   );
 
+  await failRequests(page, '**/places/search');
   await phone.update({ isOnline: true });
+  await page.getByLabel('Search for a place').fill('station');
+  await captureJourneyState(
+    page,
+    'new-journey-search-error',
+    "Search isn't working",
+  );
+
   await pressButton(page, 'Choose on the map');
   await captureJourneyState(page, 'new-journey-pin', 'Larkhaven');
 });
@@ -113,6 +122,14 @@ test('New Journey warnings', async ({ page, phone, account }) => {
     'Notifications are off',
   );
 
+  await pressButton(page, 'Review');
+  await captureJourneyState(
+    page,
+    'new-journey-warning-details',
+    'Use precise location',
+  );
+
+  await pressButton(page, 'Done');
   await page.getByText("You're already there").scrollIntoViewIfNeeded();
   await captureJourneyState(
     page,

@@ -83,3 +83,13 @@ test('deletion during a journey', async ({ page, account }) => {
   await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.9 });
   await captureState(page, 'settings-delete-account-open-journey');
 });
+
+test('sign-out during an alert', async ({ page, account }) => {
+  await startRemoteJourney(page, account);
+  await page.evaluate(() => window.preview.services.journey.sendAlert());
+  await pressButton(page, 'Back to Home');
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toContainText('alert is still on');
+  await captureState(page, 'settings-sign-out-alert');
+});

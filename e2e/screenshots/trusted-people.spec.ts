@@ -1,4 +1,4 @@
-import { openTab, pressButton } from '../support/controls';
+import { getHeading, openTab, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { LONG_NAMES } from '../support/long-names';
 import { captureState } from '../support/screenshots';
@@ -6,9 +6,7 @@ import { captureState } from '../support/screenshots';
 test('adding', async ({ page, phone, account }) => {
   await phone.launch(account);
   await openTab(page, 'People');
-  await expect(
-    page.getByRole('heading', { name: 'Add someone you trust' }),
-  ).toBeVisible();
+  await expect(getHeading(page, 'Add someone you trust')).toBeVisible();
   await captureState(page, 'people-empty');
 
   await pressButton(page, 'Add a person');
@@ -42,6 +40,7 @@ test('adding', async ({ page, phone, account }) => {
   await page.getByLabel('Phone number').fill('+34 612 342 210');
   await pressButton(page, 'Save');
   await expect(page.getByRole('alert')).toContainText('already');
+  await page.getByRole('status').waitFor({ state: 'hidden' });
   await captureState(page, 'people-add-duplicate');
 });
 
@@ -89,16 +88,12 @@ test('loading and failures', async ({ page, phone, account, serverUrl }) => {
   await page.route(listUrl, route => route.fulfill({ status: 502 }));
   await phone.launch(account);
   await openTab(page, 'People');
-  await expect(
-    page.getByRole('heading', { name: "Couldn't load your people" }),
-  ).toBeVisible();
+  await expect(getHeading(page, "Couldn't load your people")).toBeVisible();
   await captureState(page, 'people-error');
 
   await page.route(listUrl, route => route.abort());
   await pressButton(page, 'Retry');
-  await expect(
-    page.getByRole('heading', { name: "You're offline" }),
-  ).toBeVisible();
+  await expect(getHeading(page, "You're offline")).toBeVisible();
   await captureState(page, 'people-offline');
 
   await page.route(listUrl, () => {});

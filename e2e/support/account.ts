@@ -5,7 +5,7 @@ import type { TrustedPerson, User } from '../../src/core/api/api.types';
 
 /** Random, so that test runs can share a server. */
 export function generatePhoneNumber() {
-  return `+447${randomInt(100_000_000, 1_000_000_000)}`;
+  return `+4478${randomInt(10_000_000, 100_000_000)}`;
 }
 
 export type Account = Awaited<ReturnType<typeof createAccount>>;

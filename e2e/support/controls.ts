@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
 
+export function getHeading(page: Page, name: string) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
 export function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }

@@ -14,7 +14,7 @@ interface TestFixtures {
 
 export const test = baseTest.extend<TestFixtures, { serverUrl: string }>({
   serverUrl: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    // Playwright requires a destructuring pattern.
     async ({}, provide) => {
       // SERVER_URL reuses a running development server.
       const server = process.env.SERVER_URL ? null : await startDevServer();

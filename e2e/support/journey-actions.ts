@@ -2,17 +2,13 @@ import { expect, type Page } from '@playwright/test';
 import { movePosition, type JourneyState } from '../../src/core/domain';
 import type { PermissionStatuses } from '../../src/core/interfaces/permissions.interface';
 import type { Account } from './account';
-import { pressButton } from './controls';
+import { getHeading, pressButton } from './controls';
 import type { Phone } from './phone';
 
 /** A place in the sample town, about 1 km from where the phone starts. */
 export const DESTINATION = 'Larkhaven Station';
 
-export type ModeLabel = 'Walk' | 'Ride' | 'Taxi' | 'Transit';
-
-export function getHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name, exact: true });
-}
+type ModeLabel = 'Walk' | 'Ride' | 'Taxi' | 'Transit';
 
 export function getAlertButton(page: Page) {
   return page.getByRole('button', { name: 'Alert my people' });

@@ -17,6 +17,11 @@ export async function captureJourneyState(
   await page.unroute(CLOCK_ROUTE);
 }
 
+/** Answers matching requests with status 502 until `page.unrouteAll`. */
+export async function failRequests(page: Page, urlPattern: string) {
+  await page.route(urlPattern, route => route.fulfill({ status: 502 }));
+}
+
 /** Leaves matching requests unanswered until `page.unrouteAll`. */
 export async function suspendRequests(page: Page, urlPattern: string) {
   await page.route(urlPattern, () => {});

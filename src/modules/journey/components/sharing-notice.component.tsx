@@ -41,6 +41,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   dot: {
     width: 8,
     height: 8,
+    marginHorizontal: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.successText,
   },

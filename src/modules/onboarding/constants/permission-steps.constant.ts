@@ -32,7 +32,7 @@ export const PERMISSION_STEPS = {
     illustration: 'lockedPhone',
     title: 'Keep sharing while your phone is locked',
     reason:
-      'During a journey, Waylight uses your location even when the app is closed or your phone is locked. It stops when you arrive.',
+      'During a journey, Waylight uses your location even when the app is closed. It stops when you arrive.',
     promptAnswer:
       Platform.OS === 'android'
         ? 'Allow all the time'

@@ -51,7 +51,7 @@ export function useCheckInViewModel({
     isOffline,
     reasonText: describeReason(reason, mode),
     consequenceText: isUrgent
-      ? `We're about to send your location to ${names}.`
+      ? `We're about to send your location\nto ${names}.`
       : `If you don't answer, we'll send your location to ${names}.`,
     answerCheckIn(outcome) {
       adapters.haptics.playFeedback(outcome === 'ok' ? 'success' : 'warning');

@@ -57,7 +57,7 @@ export function MissedCheckInScreen(): ReactElement | null {
       </AppText>
       <AppText color="textSecondary" align="center">
         {alert.phase === 'sent'
-          ? `You didn't answer, so we alerted ${recipientNames}.`
+          ? `You didn't answer, so we alerted\n${recipientNames}.`
           : `You didn't answer, so we raised an alert. ${alert.detail}.`}
       </AppText>
       {alert.phase === 'sent' && (
