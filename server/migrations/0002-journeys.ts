@@ -31,6 +31,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       safety json not null,
       detection json not null,
       progress json not null,
+      -- The JSON that a share link shows, derived by every write so that a poll parses nothing.
+      share_state text not null default '{"state":"ended"}',
       battery_level double precision,
       last_signal_at timestamptz not null,
       alert_resolved_at timestamptz,

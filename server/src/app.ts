@@ -31,7 +31,10 @@ import {
 } from './plugins/error-handler.plugin.ts';
 import { jsonBodyPlugin } from './plugins/json-body.plugin.ts';
 import { openApiPlugin } from './plugins/openapi.plugin.ts';
-import { requestLimitPlugin } from './plugins/request-limit.plugin.ts';
+import {
+  createProxyCheck,
+  requestLimitPlugin,
+} from './plugins/request-limit.plugin.ts';
 import { securityHeadersPlugin } from './plugins/security-headers.plugin.ts';
 import { compileValidator } from './schemas/validator-compiler.ts';
 import type { Services } from './services.ts';
@@ -80,9 +83,12 @@ export async function buildApp(
   const app = fastify({
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
+    // Most requests log nothing, so none gets a child logger with its id.
+    childLoggerFactory: logger => logger,
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    trustProxy: config.TRUSTED_PROXIES,
+    trustProxy:
+      config.TRUSTED_PROXIES && createProxyCheck(config.TRUSTED_PROXIES),
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(compileValidator);

@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 import type { Pool } from 'pg';
 
-const DEFAULT_BATCH_TIMEOUT_MS = 50;
+const DEFAULT_BATCH_TIMEOUT_MS = 100;
 const MAX_REQUESTS_PER_BATCH = 100;
 
 interface BatchedStatementOptions {
@@ -69,7 +69,8 @@ export function createBatchedStatement<
         text,
         values,
       });
-      const rowsByIndex = new Map(rows.map(row => [row.index, row]));
+      // V8 allocates pg's array in the old generation. Emptied, it keeps no row alive until a major GC.
+      const rowsByIndex = new Map(rows.splice(0).map(row => [row.index, row]));
       return requests.map((_request, index) => rowsByIndex.get(index));
     },
     {

@@ -26,6 +26,15 @@ function buildHelmetHeaders(config: Config): OutgoingHttpHeaders {
         objectSrc: ["'none'"],
       },
     },
+    // frameAncestors replaces this header.
+    xFrameOptions: false,
+    // These are only hints to the browser.
+    originAgentCluster: false,
+    xDnsPrefetchControl: false,
+    // These concern only Internet Explorer, Flash and browsers that the live page does not support.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
   });
   const response = new ServerResponse(new IncomingMessage(new Socket()));
   setHelmetHeaders(response.req, response, () => {});

@@ -11,6 +11,7 @@ import type { Database } from '../../database/connection.ts';
 import type { DB, Journeys } from '../../database/schema.generated.ts';
 import { NO_SIGNAL_TIMEOUT_MS } from '../../domain/index.ts';
 import { ApiError } from '../../errors.ts';
+import { buildShareState } from '../share-links/share-state.ts';
 import type { JourneyKey } from './journey-key.ts';
 
 export type NewJourney = Insertable<Journeys>;
@@ -18,7 +19,7 @@ export type NewJourney = Insertable<Journeys>;
 /** A journey's row and its traveller, without the columns that `updateJourneys` derives. */
 export interface StoredJourney extends Omit<
   Selectable<Journeys>,
-  'state' | 'checkInDeadlineAt' | 'signalDeadlineAt'
+  'state' | 'checkInDeadlineAt' | 'signalDeadlineAt' | 'shareState'
 > {
   travellerName: string;
   travellerPhoneE164: string;
@@ -122,6 +123,7 @@ export async function updateJourneys(
   const rows = journeys.map(journey => ({
     ...journey,
     signalDeadlineAt: getSignalDeadline(journey),
+    shareState: buildShareState(journey),
   }));
   await sql`
     update journeys set
@@ -130,6 +132,7 @@ export async function updateJourneys(
       safety = changed.safety,
       detection = changed.detection,
       progress = changed.progress,
+      share_state = "shareState",
       vehicle = changed.vehicle,
       route_version = "routeVersion",
       distance_m = "distanceM",
@@ -145,7 +148,7 @@ export async function updateJourneys(
       selfie_deadline_at = "selfieDeadlineAt",
       ended_at = "endedAt"
     from json_to_recordset(${JSON.stringify(rows)}) as changed (
-      id uuid, safety json, detection json, progress json, vehicle json,
+      id uuid, safety json, detection json, progress json, vehicle json, "shareState" text,
       "routeVersion" integer, "distanceM" float8, "durationS" float8, "priorDistanceM" float8,
       "rerouteOrigin" json, "batteryLevel" float8, "lastSignalAt" timestamptz,
       "alertResolvedAt" timestamptz, "isArrivalAutomatic" boolean,

@@ -3,27 +3,15 @@ import {
   type BatchedStatement,
   createBatchedStatement,
 } from '../../database/batched-statement.ts';
-import type { Place } from '../../domain/index.ts';
 import type { StoredJourney } from '../journeys/journey.repository.ts';
 
 export interface SharedJourney extends Pick<
   StoredJourney,
-  | 'id'
-  | 'mode'
-  | 'vehicle'
-  | 'timeZone'
-  | 'routeVersion'
-  | 'safety'
-  | 'detection'
-  | 'progress'
-  | 'batteryLevel'
-  | 'alertResolvedAt'
-  | 'endedAt'
-  | 'isArrivalAutomatic'
-  | 'travellerName'
-  | 'travellerPhoneE164'
+  'id' | 'routeVersion'
 > {
-  destination: Place;
+  isOpen: boolean;
+  /** A serialized `StoredShareState`. */
+  shareState: string;
 }
 
 // `limit 1` keeps the lateral subquery an index lookup, whatever the table statistics say.
@@ -31,13 +19,8 @@ const READ_SHARED_JOURNEYS_SQL = `
   select request.index, journey.*
   from json_to_recordset($1) as request (index integer, token text)
   cross join lateral (
-    select
-      journeys.id, mode, destination, vehicle, time_zone as "timeZone",
-      route_version as "routeVersion", safety, detection, progress,
-      battery_level as "batteryLevel", alert_resolved_at as "alertResolvedAt",
-      ended_at as "endedAt", is_arrival_automatic as "isArrivalAutomatic",
-      display_name as "travellerName", phone_e164 as "travellerPhoneE164"
-    from journeys join users on users.id = user_id
+    select id, route_version as "routeVersion", ended_at is null as "isOpen", share_state as "shareState"
+    from journeys
     where journeys.id = coalesce(
       (select journey_id from journey_recipients where share_token = token and revoked_at is null),
       (select id from journeys where share_token = token)

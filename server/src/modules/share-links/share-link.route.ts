@@ -13,12 +13,14 @@ export const shareLinkRoutes: FastifyPluginAsyncTypebox<{
         operationId: 'getShareState',
         summary: 'Get what the live page shows',
         params: Type.Object({ token: Type.String() }),
-        response: { 200: shareStateSchema },
+        // The handler returns JSON text, which Fastify sends as it is.
+        response: { 200: Type.Unsafe<string>(shareStateSchema) },
       },
-      // The default serializer would validate every reply to select a member of the union.
-      serializerCompiler: () => JSON.stringify,
     },
-    request => shareLinkService.getState(request.params.token),
+    (request, reply) => {
+      void reply.type('application/json; charset=utf-8');
+      return shareLinkService.getStateJson(request.params.token);
+    },
   );
 
   app.get(

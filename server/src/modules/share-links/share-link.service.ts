@@ -6,12 +6,17 @@ import {
   createSharedJourneyStatement,
   type SharedJourney,
 } from './share-link.repository.ts';
-import type { SharedRoute, ShareState } from './share-link.schema.ts';
-import { buildShareState } from './share-state.ts';
+import type { SharedRoute } from './share-link.schema.ts';
+import { ENDED_SHARE_STATE } from './share-state.ts';
 
 export interface ShareLinkService {
-  getState(token: string): Promise<ShareState>;
+  /** Returns a serialized `ShareState`. */
+  getStateJson(token: string): Promise<string>;
   getRoute(token: string, routeVersion: number): Promise<SharedRoute>;
+}
+
+function addServerTime(objectJson: string, now: Date): string {
+  return `{"serverTime":"${now.toISOString()}",${objectJson.slice(1)}`;
 }
 
 export function createShareLinkService({
@@ -29,19 +34,18 @@ export function createShareLinkService({
   }
 
   return {
-    async getState(token) {
-      return buildShareState(
-        await findSharedJourney(token),
-        clock.getCurrentTime(),
-      );
+    async getStateJson(token) {
+      const journey = await findSharedJourney(token);
+      if (!journey) {
+        return JSON.stringify(ENDED_SHARE_STATE);
+      }
+      return journey.isOpen
+        ? addServerTime(journey.shareState, clock.getCurrentTime())
+        : journey.shareState;
     },
     async getRoute(token, routeVersion) {
       const journey = await findSharedJourney(token);
-      if (
-        !journey ||
-        journey.endedAt ||
-        journey.routeVersion !== routeVersion
-      ) {
+      if (!journey?.isOpen || journey.routeVersion !== routeVersion) {
         throw new ApiError('notFound');
       }
       return { polyline: await getRoutePolyline(database, journey) };

@@ -1,16 +1,42 @@
 import {
   isOpenState,
   type OpenJourneyState,
+  type Place,
   toTimestamp,
 } from '../../domain/index.ts';
-import type { SharedJourney } from './share-link.repository.ts';
+import type { StoredJourney } from '../journeys/journey.repository.ts';
 import type { OpenShareState, ShareState } from './share-link.schema.ts';
 
+export type ShareSource = Pick<
+  StoredJourney,
+  | 'mode'
+  | 'destination'
+  | 'vehicle'
+  | 'timeZone'
+  | 'routeVersion'
+  | 'safety'
+  | 'detection'
+  | 'progress'
+  | 'batteryLevel'
+  | 'alertResolvedAt'
+  | 'endedAt'
+  | 'selfieDeadlineAt'
+  | 'isArrivalAutomatic'
+  | 'travellerName'
+  | 'travellerPhoneE164'
+>;
+
+/** A poll adds `serverTime`. */
+export type StoredShareState =
+  Omit<OpenShareState, 'serverTime'> | Exclude<ShareState, OpenShareState>;
+
+export const ENDED_SHARE_STATE = { state: 'ended' } as const;
+
 function buildOpenState(
-  journey: SharedJourney,
+  journey: ShareSource,
   state: OpenJourneyState,
-  now: Date,
-): OpenShareState {
+  destination: Place,
+): StoredShareState {
   const { progress, travellerPhoneE164 } = journey;
   const { pendingCheckIn, alert } = journey.safety;
   const point = journey.detection.latestPoint;
@@ -18,7 +44,7 @@ function buildOpenState(
     state,
     travellerName: journey.travellerName,
     mode: journey.mode,
-    destination: journey.destination,
+    destination,
     vehicle: journey.vehicle,
     timeZone: journey.timeZone,
     position: point && {
@@ -45,27 +71,24 @@ function buildOpenState(
     alertResolvedAt: alert
       ? null
       : (journey.alertResolvedAt?.toISOString() ?? null),
-    serverTime: now.toISOString(),
   };
 }
 
 /** Everything that a link discloses. No reply schema filters it, so each field is named here. */
-export function buildShareState(
-  journey: SharedJourney | undefined,
-  now: Date,
-): ShareState {
-  if (journey && isOpenState(journey.safety.state)) {
-    return buildOpenState(journey, journey.safety.state, now);
+export function buildShareState(journey: ShareSource): StoredShareState {
+  const { safety, destination, endedAt, selfieDeadlineAt } = journey;
+  if (destination && isOpenState(safety.state)) {
+    return buildOpenState(journey, safety.state, destination);
   }
-  if (!journey?.endedAt) {
-    return { state: 'ended' };
+  if (destination && endedAt && selfieDeadlineAt) {
+    return {
+      state: 'arrived',
+      travellerName: journey.travellerName,
+      destinationLabel: destination.label,
+      timeZone: journey.timeZone,
+      arrivedAt: endedAt.toISOString(),
+      isAutomatic: journey.isArrivalAutomatic,
+    };
   }
-  return {
-    state: 'arrived',
-    travellerName: journey.travellerName,
-    destinationLabel: journey.destination.label,
-    timeZone: journey.timeZone,
-    arrivedAt: journey.endedAt.toISOString(),
-    isAutomatic: journey.isArrivalAutomatic,
-  };
+  return ENDED_SHARE_STATE;
 }

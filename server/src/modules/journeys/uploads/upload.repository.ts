@@ -5,6 +5,10 @@ import {
 } from '../../../database/batched-statement.ts';
 import type { Database } from '../../../database/connection.ts';
 import type { LocationPoint } from '../../../domain/index.ts';
+import type {
+  ShareSource,
+  StoredShareState,
+} from '../../share-links/share-state.ts';
 import type { StatusSource } from '../journey-status.ts';
 import type { StoredJourney } from '../journey.repository.ts';
 import type { PlannedJourney } from '../plans/plan-cache.ts';
@@ -17,12 +21,14 @@ export interface UploadKey {
 
 export type TrackedJourney = PlannedJourney &
   StatusSource &
-  Pick<StoredJourney, 'userId' | 'version' | 'batteryLevel'>;
+  ShareSource &
+  Pick<StoredJourney, 'userId' | 'version'>;
 
 interface UploadWrite extends Pick<
   StoredJourney,
   'id' | 'version' | 'detection' | 'progress' | 'batteryLevel'
 > {
+  shareState: StoredShareState;
   points: LocationPoint[];
   receivedAt: Date;
 }
@@ -36,15 +42,19 @@ export interface UploadStatements {
 
 // `limit 1` keeps each lateral subquery an index lookup, whatever the table statistics say.
 const READ_JOURNEYS_SQL = `
-  select request.index, journey.*
+  select request.index, journey.*,
+    traveller.display_name as "travellerName", traveller.phone_e164 as "travellerPhoneE164"
   from json_to_recordset($1) as request (index integer, "tokenHash" text, "journeyId" uuid)
   cross join lateral (
-    select user_id from sessions where token_hash = request."tokenHash" limit 1
-  ) as session
+    select id, display_name, phone_e164 from sessions join users on id = user_id
+    where token_hash = request."tokenHash"
+    limit 1
+  ) as traveller
   left join lateral (
     select
       id, user_id as "userId", version, share_token as "shareToken", mode, destination,
       route_version as "routeVersion", distance_m as "distanceM", duration_s as "durationS",
+      vehicle, time_zone as "timeZone", alert_resolved_at as "alertResolvedAt",
       safety, detection, progress, battery_level as "batteryLevel",
       started_at as "startedAt", ended_at as "endedAt",
       selfie_deadline_at as "selfieDeadlineAt", is_arrival_automatic as "isArrivalAutomatic",
@@ -52,7 +62,7 @@ const READ_JOURNEYS_SQL = `
     from journeys
     where id = request."journeyId"
     limit 1
-  ) as journey on journey."userId" = session.user_id`;
+  ) as journey on journey."userId" = traveller.id`;
 
 // `skip locked` keeps one busy journey from delaying the batch, and batches from deadlocking.
 const WRITE_UPLOADS_SQL = `
@@ -60,7 +70,7 @@ const WRITE_UPLOADS_SQL = `
     select distinct on (id) *
     from json_to_recordset($1) as request (
       index integer, id uuid, version integer, detection json, progress json,
-      "batteryLevel" float8, points json, "receivedAt" timestamptz
+      "shareState" text, "batteryLevel" float8, points json, "receivedAt" timestamptz
     )
     order by id, index
   ), upload as (
@@ -80,6 +90,7 @@ const WRITE_UPLOADS_SQL = `
     version = journeys.version + 1,
     detection = upload.detection,
     progress = upload.progress,
+    share_state = upload."shareState",
     battery_level = upload."batteryLevel",
     last_signal_at = case
       when upload.id in (select journey_id from new_point) then upload."receivedAt"

@@ -9,6 +9,7 @@ import {
   selectUsablePoints,
 } from '../../../domain/index.ts';
 import { ApiError } from '../../../errors.ts';
+import { buildShareState } from '../../share-links/share-state.ts';
 import { changeJourney } from '../changes/change.service.ts';
 import {
   applyJourneyCommand,
@@ -104,6 +105,7 @@ async function uploadInBatch(
       version,
       detection,
       progress,
+      shareState: buildShareState(journey),
       batteryLevel,
       points,
       receivedAt: now,

@@ -159,12 +159,41 @@ describe('GET /t/:token/state', () => {
     expect(states).toEqual(Array(4).fill({ state: 'ended' }));
   });
 
+  it('has no stored position to show once the journey has ended', async () => {
+    const { journey, pool } = await buildAppWithLink();
+    await journey.uploadPoint();
+
+    await journey.sendCommand('cancel');
+
+    const { rows } = await pool.query('select share_state::json from journeys');
+    expect(rows).toEqual([{ share_state: { state: 'ended' } }]);
+  });
+
+  it("shows the traveller's new name after the next upload", async () => {
+    const { journey, pollState } = await buildAppWithLink();
+    await journey.user.sendRequest('PATCH', '/me', { displayName: 'Mia' });
+
+    await journey.uploadPoint();
+
+    expect((await pollState()).travellerName).toBe('Mia');
+  });
+
+  it('keeps showing an alert after an upload', async () => {
+    const { journey, pollState } = await buildAppWithLink();
+    await journey.sendCommand('alert');
+    const { alert } = await pollState();
+
+    await journey.uploadPoint();
+
+    expect(await pollState()).toMatchObject({ state: 'escalated', alert });
+  });
+
   it('answers a poll that is concurrent with a malformed one', async () => {
     const { services, token } = await buildAppWithLink();
 
     const states = await Promise.all(
       ['\0'.repeat(32), token].map(polledToken =>
-        services.shareLinkService.getState(polledToken),
+        services.shareLinkService.getStateJson(polledToken).then(JSON.parse),
       ),
     );
 
