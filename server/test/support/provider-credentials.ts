@@ -5,7 +5,7 @@ export const PROVIDER_CREDENTIALS = {
   WHATSAPP_ACCESS_TOKEN: 'test-access-token',
   WHATSAPP_APP_SECRET: 'test-app-secret',
   WHATSAPP_VERIFY_TOKEN: 'test-verify-token',
-  KANNEL_USERNAME: 'waylight',
+  KANNEL_USERNAME: 'test-send-user',
   KANNEL_PASSWORD: 'test-send-password',
   KANNEL_SENDER_NUMBER: '+15550100000',
   KANNEL_WEBHOOK_SECRET: 'test-webhook-secret-for-kannel',
