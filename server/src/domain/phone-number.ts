@@ -1,4 +1,7 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import {
+  isPossiblePhoneNumber,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
 import { MAX_PHONE_DIGITS, MIN_PHONE_DIGITS } from './limits.ts';
 import { normalizeText } from './text.ts';
 
@@ -107,4 +110,11 @@ export function getPhoneNumberSpellings(phoneE164: string): string[] {
     return parts ? [parts.join(''), parts.join(digit)] : [];
   });
   return [phoneE164, ...spellings.filter(spelling => spelling !== phoneE164)];
+}
+
+/** False when no number of that country has this many digits. The number is still accepted. */
+export function hasUsualLength(phoneE164: string): boolean {
+  return getPhoneNumberSpellings(phoneE164).some(spelling =>
+    isPossiblePhoneNumber(spelling),
+  );
 }

@@ -1,5 +1,5 @@
 import countryNames from 'countries-list/minimal/countries.en.min.json';
-import { parsePhoneNumber } from '../../core/domain';
+import { hasUsualLength, parsePhoneNumber } from '../../core/domain';
 
 const COUNTRY_NAMES: Record<string, string> = countryNames;
 
@@ -10,6 +10,9 @@ export function describePhoneNumber(text: string): string | undefined {
   const result = parsePhoneNumber(text);
   if (!result.isValid) {
     return undefined;
+  }
+  if (!hasUsualLength(result.phoneE164)) {
+    return `${result.formatted} · Check the number of digits`;
   }
   const countryName = result.country && COUNTRY_NAMES[result.country];
   return countryName

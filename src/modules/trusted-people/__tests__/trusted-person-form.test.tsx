@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildTrustedPerson } from '../../../../test/factories/user.factory';
 import {
   buildErrorReply,
@@ -55,6 +55,30 @@ describe('adding', () => {
     await fillNewPerson({ phoneNumber: '0034-612.345.678' });
 
     expect(screen.getByText('+34 612 34 56 78 · Spain')).toBeOnTheScreen();
+  });
+
+  it('warns of a number with too few digits for its country', async () => {
+    await fillNewPerson({ phoneNumber: '+34 612 34 56' });
+
+    expect(screen.getByText(/Check the number of digits/)).toBeOnTheScreen();
+  });
+
+  it('does not warn of the longer spelling of a Mexican number', async () => {
+    await fillNewPerson({ phoneNumber: '+52 1 55 1234 5678' });
+
+    expect(screen.queryByText(/Check the number of digits/)).toBeNull();
+  });
+
+  it('sends one request for a double tap on Save', async () => {
+    const { server } = await fillNewPerson();
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+
+    await act(async () => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+
+    expect(server.getRequestBodies('POST /trusted-people')).toHaveLength(1);
   });
 
   it.each([

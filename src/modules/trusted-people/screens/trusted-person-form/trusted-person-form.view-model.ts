@@ -39,6 +39,8 @@ interface TrustedPersonFormViewModel {
   markDeleted(): void;
 }
 
+const SAVE_MUTATION_KEY = ['saveTrustedPerson'];
+
 function getDefaultValues(
   trustedPerson: TrustedPerson | undefined,
 ): TrustedPersonInput {
@@ -73,6 +75,7 @@ export function useTrustedPersonFormViewModel(
   });
 
   const saving = useMutation({
+    mutationKey: SAVE_MUTATION_KEY,
     mutationFn: (input: TrustedPersonInput) =>
       trustedPerson
         ? repository.updatePerson(trustedPerson.id, input)
@@ -111,7 +114,12 @@ export function useTrustedPersonFormViewModel(
     selectChannel: value =>
       form.setValue('channel', value, { shouldDirty: true }),
     focusPhoneNumber: () => form.setFocus('phoneNumber'),
-    savePerson: form.handleSubmit(input => saving.mutate(input)),
+    savePerson: form.handleSubmit(input => {
+      // A double tap can arrive before the render that disables the button.
+      if (queryClient.isMutating({ mutationKey: SAVE_MUTATION_KEY }) === 0) {
+        saving.mutate(input);
+      }
+    }),
     markDeleted: () => setIsDeleted(true),
   };
 }
