@@ -11,6 +11,10 @@ import { journeyStatusSchema } from '../journeys/journey.schema.ts';
 import { readLivePageHtml } from '../live-page/live-page.service.ts';
 import { attachSelfie, findSharedSelfie } from './selfie.service.ts';
 
+/** A browser centres a bare image with inline styles of its own. */
+const IMAGE_SECURITY_POLICY =
+  "default-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'";
+
 async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
   try {
     const file = await request.file();
@@ -97,7 +101,10 @@ export const selfieLinkRoutes: FastifyPluginAsyncTypebox<
         request.params.token,
       );
       if (image) {
-        return reply.type('image/jpeg').send(image);
+        return reply
+          .type('image/jpeg')
+          .header('content-security-policy', IMAGE_SECURITY_POLICY)
+          .send(image);
       }
       if (!request.headers.accept?.includes('text/html')) {
         throw new ApiError('notFound');
